@@ -1,0 +1,39 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@tamagui",
+  "@shopify/flash-list",
+];
+
+const DOMAIN_DIRECTORIES = ["<rootDir>/src/domain/", "<rootDir>/test/reference-cases/"];
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/(src|test|dev)/**/*.test.ts?(x)"],
+    testPathIgnorePatterns: DOMAIN_DIRECTORIES,
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "domain",
+      testMatch: DOMAIN_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+      moduleNameMapper,
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

@@ -1,0 +1,11 @@
+import "react-native-gesture-handler/jestSetup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+});
