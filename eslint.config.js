@@ -1,7 +1,7 @@
 const { readdirSync } = require("node:fs");
 
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 /** Highest first. A layer may import only the layers after it. */
 const LAYERS = ["shell", "features", "core", "shared", "domain"];
