@@ -1,0 +1,61 @@
+import { useRef, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { WebView, type WebViewMessageEvent } from "react-native-webview";
+
+import type { VideoPlayerProps } from "@/core/services/services";
+
+import { buildWebViewSource, ERROR_MESSAGE, isNavigationAllowed, READY_MESSAGE } from "./youtube";
+
+/** WebView passes a URL outside `originWhitelist` to another app, before any callback runs. */
+const ALL_ORIGINS = ["*"];
+
+/** With an `onOpenWindow` handler, WebView cancels the request instead of loading it. */
+function ignoreWindowRequest(): void {}
+
+/** `onError` may follow `onReady`, but `onReady` never follows `onError`. Remount to retry. */
+export function VideoPlayer({ source, onReady, onError }: VideoPlayerProps): ReactElement {
+  const hasFailed = useRef(false);
+  const isEmbed = "videoId" in source;
+
+  function handleReady(): void {
+    // An HTTP error page also emits a load event.
+    if (!hasFailed.current) {
+      onReady();
+    }
+  }
+
+  function handleError(): void {
+    hasFailed.current = true;
+    onError();
+  }
+
+  function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
+    if (nativeEvent.data === READY_MESSAGE) {
+      handleReady();
+    } else if (nativeEvent.data === ERROR_MESSAGE) {
+      handleError();
+    }
+  }
+
+  return (
+    <WebView
+      source={buildWebViewSource(source)}
+      style={styles.webView}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={isNavigationAllowed}
+      onOpenWindow={ignoreWindowRequest}
+      allowsLinkPreview={false}
+      allowsInlineMediaPlayback
+      allowsFullscreenVideo
+      mediaPlaybackRequiresUserAction={false}
+      onMessage={isEmbed ? handleMessage : undefined}
+      onLoad={isEmbed ? undefined : handleReady}
+      onError={handleError}
+      onHttpError={handleError}
+      onRenderProcessGone={handleError}
+      onContentProcessDidTerminate={handleError}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ webView: { backgroundColor: "transparent" } });
