@@ -9,7 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   "@shopify/flash-list",
 ];
 
-const DOMAIN_DIRECTORIES = ["<rootDir>/src/domain/", "<rootDir>/test/reference-cases/"];
+const NODE_TEST_DIRECTORIES = ["<rootDir>/src/domain/", "<rootDir>/test/reference-cases/", "<rootDir>/test/native-config/"];
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
 
@@ -18,7 +18,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/(src|test|dev)/**/*.test.ts?(x)"],
-    testPathIgnorePatterns: DOMAIN_DIRECTORIES,
+    testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     moduleNameMapper,
@@ -30,7 +30,7 @@ module.exports = {
   projects: [
     {
       displayName: "domain",
-      testMatch: DOMAIN_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
       moduleNameMapper,
     },
     createPlatformProject("ios"),

@@ -1,4 +1,4 @@
-import { createContext, type ComponentType } from "react";
+import { createContext, useContext, type ComponentType } from "react";
 
 import type { IsoDate } from "@/domain/calendar/dates";
 
@@ -15,3 +15,11 @@ export interface DatePickerProps {
 export const DatePickerContext = createContext<{
   readonly DatePicker: ComponentType<DatePickerProps>;
 } | null>(null);
+
+export function useDatePicker(): { readonly DatePicker: ComponentType<DatePickerProps> } {
+  const context = useContext(DatePickerContext);
+  if (!context) {
+    throw new Error("useDatePicker requires an enclosing <DatePickerContext>");
+  }
+  return context;
+}

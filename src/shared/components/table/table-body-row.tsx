@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from "react";
+
+import { RADIUS, TOUCH_TARGET } from "@/shared/theme/metrics";
+
+import { Icon } from "../icon";
+import { Column, Row, SpreadRow } from "../stack";
+import { TABULAR_FIGURES, Text } from "../text";
+import { Touchable } from "../touchable";
+import { TableCell } from "./table-cell";
+import { CHEVRON_SIZE, type TableLayout, type TableRow } from "./table-layout";
+
+const ROW_HEIGHT = 38;
+const LAST_CELL_STYLE = {
+  borderBottomLeftRadius: RADIUS.field,
+  borderBottomRightRadius: RADIUS.field,
+};
+
+interface TableBodyRowProps {
+  readonly row: TableRow;
+  readonly layout: TableLayout;
+  readonly isLast?: boolean;
+}
+
+interface RowContentProps extends TableBodyRowProps {
+  readonly chevron?: ReactElement;
+}
+
+function CellValue({
+  row,
+  columnIndex,
+}: {
+  readonly row: TableRow;
+  readonly columnIndex: number;
+}): ReactElement {
+  const isTotal = row.emphasis === "total";
+  const isRowName = columnIndex === 0;
+  const isMuted = row.emphasis === "muted" || (isRowName && !isTotal);
+  return (
+    <Text
+      variant="small"
+      weight={isTotal ? "semibold" : "regular"}
+      color={isMuted ? "$textMuted" : "$text"}
+      flexShrink={isRowName ? 1 : 0}
+      style={isRowName ? undefined : TABULAR_FIGURES}
+    >
+      {row.cells[columnIndex]}
+    </Text>
+  );
+}
+
+function GridRow({ row, layout, isLast, chevron }: RowContentProps): ReactElement {
+  return (
+    <Row
+      alignItems="stretch"
+      minHeight={chevron ? TOUCH_TARGET : ROW_HEIGHT}
+      borderTopWidth={1}
+      borderColor="$border"
+    >
+      {layout.columns.map((title, columnIndex) => (
+        <TableCell
+          key={title}
+          layout={layout}
+          columnIndex={columnIndex}
+          style={isLast ? LAST_CELL_STYLE : undefined}
+        >
+          <CellValue row={row} columnIndex={columnIndex} />
+          {columnIndex === 0 && chevron}
+        </TableCell>
+      ))}
+    </Row>
+  );
+}
+
+function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
+  const [nameTitle, ...valueTitles] = layout.columns;
+  const [name] = row.cells;
+  // Without a header row, a bare "3" or "2026-27" needs its column title.
+  const title = /^\d/.test(name) ? `${nameTitle} ${name}` : name;
+  return (
+    <Column gap="$1" paddingVertical={10} borderTopWidth={1} borderColor="$border">
+      <SpreadRow>
+        <Text variant="small" weight="semibold" flexShrink={1}>
+          {title}
+        </Text>
+        {chevron}
+      </SpreadRow>
+      <Row flexWrap="wrap" columnGap="$2" rowGap="$1">
+        {valueTitles.map((valueTitle, valueIndex) => (
+          <Column key={valueTitle} flexGrow={1} minWidth="30%" maxWidth="100%">
+            <Text
+              variant="caption"
+              color={valueIndex + 1 === layout.highlightedColumnIndex ? "$success" : "$textMuted"}
+            >
+              {valueTitle}
+            </Text>
+            <CellValue row={row} columnIndex={valueIndex + 1} />
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function TableBodyRow(props: TableBodyRowProps): ReactElement {
+  const { row, layout } = props;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const RowContent = layout.columnWidths ? GridRow : StackedRow;
+
+  if (!row.getDetailRows) {
+    return <RowContent {...props} />;
+  }
+  const chevron = (
+    <Icon name={isExpanded ? "chevron-up" : "chevron-down"} color="primary" size={CHEVRON_SIZE} />
+  );
+  return (
+    <>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <RowContent {...props} chevron={chevron} />
+      </Touchable>
+      {isExpanded && (
+        <Column backgroundColor="$field" marginHorizontal={-8} paddingHorizontal="$2">
+          {row.getDetailRows().map((detailRow) => (
+            <RowContent key={detailRow.cells[0]} row={detailRow} layout={layout} />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from "react";
+
+import { SPACE } from "@/shared/theme/metrics";
+import { useLayout } from "@/shared/theme/use-layout";
+
+import { LinkButton } from "../link-button";
+import { Column, Row } from "../stack";
+import { TableBodyRow } from "./table-body-row";
+import { TableHeader } from "./table-header";
+import { measureColumns, type TableLayout, type TableRow } from "./table-layout";
+
+const PREVIEW_ROW_COUNT = 3;
+/** A table of up to this many rows is never folded. */
+const MAX_UNFOLDED_ROW_COUNT = 6;
+
+interface TableProps {
+  /** Unique titles. The first column names the rows; the others are right-aligned values. */
+  readonly columns: readonly string[];
+  readonly rows: readonly TableRow[];
+  readonly highlightedColumnIndex?: number;
+  /** Folds a long table to three rows from `startIndex`, behind "Show all 17 `rowNoun`". */
+  readonly preview?: { readonly rowNoun: string; readonly startIndex?: number };
+}
+
+/** Fills a `Card`. Where the columns do not fit side by side, each row stacks its values. */
+export function Table({
+  columns,
+  rows,
+  highlightedColumnIndex,
+  preview,
+}: TableProps): ReactElement {
+  const { cardContentWidth, fontScale } = useLayout();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+
+  const canFold = preview !== undefined && rows.length > MAX_UNFOLDED_ROW_COUNT;
+  const startIndex = preview?.startIndex ?? 0;
+  const visibleRows =
+    canFold && !isUnfolded ? rows.slice(startIndex, startIndex + PREVIEW_ROW_COUNT) : rows;
+
+  const cellPadding = highlightedColumnIndex === undefined ? 0 : SPACE[2];
+  const widths = measureColumns(columns, visibleRows, fontScale).map(
+    (width) => width + cellPadding,
+  );
+  const totalWidth = widths.reduce((total, width) => total + width, 0);
+  const layout: TableLayout = {
+    columns,
+    columnWidths: totalWidth <= cardContentWidth ? widths : null,
+    highlightedColumnIndex,
+  };
+
+  return (
+    <Column>
+      {layout.columnWidths && <TableHeader layout={layout} />}
+      {visibleRows.map((row, index) => (
+        <TableBodyRow
+          key={row.cells[0]}
+          row={row}
+          layout={layout}
+          isLast={index === visibleRows.length - 1}
+        />
+      ))}
+      {canFold && (
+        <Row paddingTop={10}>
+          <LinkButton
+            label={isUnfolded ? "Show fewer" : `Show all ${rows.length} ${preview.rowNoun}`}
+            trailingIcon={isUnfolded ? "chevron-up" : "chevron-down"}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,160 @@
+import { memo, useState, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { Pressable, View } from "react-native";
+
+import { Text } from "@/shared/components/text";
+import { FONT_FAMILY, FONT_SIZE } from "@/shared/theme/metrics";
+import { estimateTextWidth } from "@/shared/theme/text-width";
+import { useLayout } from "@/shared/theme/use-layout";
+
+import { useFieldRegistration } from "./field-registry";
+import { FieldBox, FieldRow, MIN_FIELD_BOX_WIDTH, type FieldProps } from "./field-row";
+import { FieldSlider, type SliderRange } from "./field-slider";
+import { Input } from "./input";
+import { NUMBER_FORMATS, type NumberUnit } from "./number-formats";
+import { getParsedValue } from "./parse-number";
+
+/** Padding, border and the gap beside the unit. */
+const BOX_INSET = 36;
+
+export interface NumberFieldProps extends FieldProps {
+  readonly unit: NumberUnit;
+  readonly slider?: SliderRange;
+  readonly placeholder?: string;
+  /** Draws a dashed outline while blank, to show that `placeholder` is used as the value. */
+  readonly isProjected?: boolean;
+  readonly autoFocus?: boolean;
+  readonly onFocus?: () => void;
+}
+
+interface NumberInputProps extends NumberFieldProps {
+  readonly text: string;
+  readonly error?: string;
+  readonly onChangeText: (text: string) => void;
+}
+
+function getBoxStatus(
+  { error, isProjected, text }: NumberInputProps,
+  isFocused: boolean,
+): "invalid" | "focused" | "projected" | "idle" {
+  if (error !== undefined) {
+    return "invalid";
+  }
+  if (isFocused) {
+    return "focused";
+  }
+  return isProjected && text === "" ? "projected" : "idle";
+}
+
+function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScale: number): number {
+  const { prefix = "", suffix = "" } = NUMBER_FORMATS[unit];
+  const textWidth = estimateTextWidth(
+    prefix + (text || placeholder) + suffix,
+    FONT_SIZE.body * fontScale,
+  );
+  return Math.max(MIN_FIELD_BOX_WIDTH * fontScale, textWidth + BOX_INSET);
+}
+
+// Memoized because validating the form re-renders every controller on each keystroke.
+const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactElement {
+  const {
+    name,
+    label,
+    hint,
+    unit,
+    slider,
+    placeholder,
+    autoFocus,
+    text,
+    error,
+    onFocus,
+    onChangeText,
+  } = props;
+  const { prefix, suffix, inputMode, parseText, formatText, formatWords } = NUMBER_FORMATS[unit];
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(name, label);
+  const { fontScale } = useLayout();
+  const [isFocused, setIsFocused] = useState(false);
+  const value = getParsedValue(parseText(text));
+
+  // Rewriting a focused native input moves its caret, so digits are grouped only on blur.
+  function handleBlur(): void {
+    setIsFocused(false);
+    if (value !== null && value <= Number.MAX_SAFE_INTEGER && formatText(value) !== text) {
+      onChangeText(formatText(value));
+    }
+  }
+
+  return (
+    <View ref={frameRef} collapsable={false}>
+      <FieldRow
+        label={label}
+        hint={hint}
+        error={error}
+        valueInWords={value === null ? undefined : formatWords?.(value)}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={{ width: measureBox(props, fontScale), maxWidth: "100%" }}
+        >
+          <FieldBox status={getBoxStatus(props, isFocused)}>
+            {prefix && (
+              <Text color="$textMuted" aria-hidden>
+                {prefix}
+              </Text>
+            )}
+            <Input
+              ref={inputRef}
+              aria-label={label}
+              accessibilityHint={error ?? `In ${unit}`}
+              inputMode={inputMode}
+              value={text}
+              placeholder={placeholder}
+              autoFocus={autoFocus}
+              onChangeText={onChangeText}
+              onFocus={() => {
+                setIsFocused(true);
+                handleFocus();
+                onFocus?.();
+              }}
+              onBlur={handleBlur}
+              style={{
+                textAlign: "right",
+                fontFamily: text ? FONT_FAMILY.semibold : FONT_FAMILY.regular,
+              }}
+              {...returnKeyProps}
+            />
+            {suffix && (
+              <Text color="$textMuted" aria-hidden>
+                {suffix}
+              </Text>
+            )}
+          </FieldBox>
+        </Pressable>
+      </FieldRow>
+      {slider && (
+        <FieldSlider
+          label={label}
+          range={slider}
+          value={value ?? slider.min}
+          valueText={`${text} ${unit}`}
+          onChange={(nextValue) => onChangeText(formatText(nextValue))}
+        />
+      )}
+    </View>
+  );
+});
+
+/** A number whose form value is the text as typed; the form's schema parses it. */
+export function NumberField(props: NumberFieldProps): ReactElement {
+  const { field, fieldState } = useController({ name: props.name });
+  return (
+    <NumberInput
+      {...props}
+      text={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+    />
+  );
+}

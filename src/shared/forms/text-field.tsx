@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+
+import { SPACE } from "@/shared/theme/metrics";
+
+import { useFieldRegistration } from "./field-registry";
+import { FieldBox, FieldLabel, type FieldProps } from "./field-row";
+import { Input } from "./input";
+
+interface TextFieldProps extends FieldProps {
+  readonly placeholder?: string;
+  readonly autoFocus?: boolean;
+}
+
+export function TextField({
+  name,
+  label,
+  hint,
+  placeholder,
+  autoFocus,
+}: TextFieldProps): ReactElement {
+  const { field, fieldState } = useController({ name });
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(name, label);
+  const [isFocused, setIsFocused] = useState(false);
+  const error = fieldState.error?.message;
+  const validStatus = isFocused ? "focused" : "idle";
+
+  return (
+    <View ref={frameRef} collapsable={false} style={{ gap: SPACE[2] }}>
+      <FieldLabel label={label} hint={hint} error={error} />
+      <FieldBox status={error === undefined ? validStatus : "invalid"}>
+        <Input
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error}
+          value={field.value}
+          placeholder={placeholder}
+          autoFocus={autoFocus}
+          onChangeText={field.onChange}
+          onFocus={() => {
+            setIsFocused(true);
+            handleFocus();
+          }}
+          onBlur={() => setIsFocused(false)}
+          {...returnKeyProps}
+        />
+      </FieldBox>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { useMemo, useRef, type RefObject } from "react";
+import { Keyboard, type ScrollView, type ScrollViewProps, type View } from "react-native";
+
+import { SPACE } from "@/shared/theme/metrics";
+
+import type { FieldRegistry, RegisteredField } from "./field-registry";
+
+const FIELD_MARGIN = SPACE[4];
+
+/** A vertical range in the coordinates of the scrolled content. */
+interface Span {
+  readonly top: number;
+  readonly height: number;
+}
+
+interface FormScrolling {
+  readonly registry: FieldRegistry;
+  readonly scrollRef: RefObject<ScrollView | null>;
+  readonly contentRef: RefObject<View | null>;
+  readonly scrollHandlers: Pick<ScrollViewProps, "onLayout" | "onScroll">;
+}
+
+/** The scroll offset nearest to `viewport.top` at which `field` is visible. */
+export function calculateScrollOffset(field: Span, viewport: Span): number {
+  const minOffset = field.top + field.height + FIELD_MARGIN - viewport.height;
+  const maxOffset = field.top - FIELD_MARGIN;
+  return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.top)));
+}
+
+function measureField({ frameRef }: RegisteredField, content: View): Promise<Span> {
+  return new Promise((resolve) => {
+    frameRef.current?.measureLayout(content, (_left, top, _width, height) =>
+      resolve({ top, height }),
+    );
+  });
+}
+
+function isFieldFocused({ inputRef }: RegisteredField): boolean {
+  return inputRef.current?.isFocused() ?? false;
+}
+
+/** Fields mount out of order when sections unfold, so their order comes from their positions. */
+async function sortFields(
+  fields: readonly RegisteredField[],
+  content: View,
+): Promise<RegisteredField[]> {
+  const measuredFields = await Promise.all(
+    fields.map(async (field) => ({ field, span: await measureField(field, content) })),
+  );
+  return measuredFields
+    .sort((first, second) => first.span.top - second.span.top)
+    .map(({ field }) => field);
+}
+
+/** Keeps the focused field visible as the keyboard shrinks the viewport, and moves focus on Next. */
+export function useFormScrolling(): FormScrolling {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewportRef = useRef({ top: 0, height: 0 });
+  const fieldsRef = useRef(new Map<string, RegisteredField>());
+
+  const registry = useMemo<FieldRegistry>(
+    () => ({
+      registerField: (name, field) => {
+        fieldsRef.current.set(name, field);
+        return () => void fieldsRef.current.delete(name);
+      },
+      getFieldLabel: (name) => fieldsRef.current.get(name)?.label,
+      scrollToFocusedField: async () => {
+        const field = [...fieldsRef.current.values()].find(isFieldFocused);
+        if (field && contentRef.current) {
+          const span = await measureField(field, contentRef.current);
+          scrollRef.current?.scrollTo({ y: calculateScrollOffset(span, viewportRef.current) });
+        }
+      },
+      focusNextField: async () => {
+        const fields = [...fieldsRef.current.values()];
+        const focusedField = fields.find(isFieldFocused);
+        if (!focusedField || !contentRef.current) {
+          return;
+        }
+        const sortedFields = await sortFields(fields, contentRef.current);
+        const nextField = sortedFields.at(sortedFields.indexOf(focusedField) + 1);
+        if (nextField) {
+          nextField.inputRef.current?.focus();
+        } else {
+          Keyboard.dismiss();
+        }
+      },
+    }),
+    [],
+  );
+
+  return {
+    registry,
+    scrollRef,
+    contentRef,
+    scrollHandlers: {
+      onLayout: (event) => {
+        viewportRef.current.height = event.nativeEvent.layout.height;
+        void registry.scrollToFocusedField();
+      },
+      onScroll: (event) => {
+        viewportRef.current.top = event.nativeEvent.contentOffset.y;
+      },
+    },
+  };
+}
