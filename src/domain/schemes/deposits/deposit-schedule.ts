@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+import {
+  buildDate,
+  getCalendarMonth,
+  getDayOfMonth,
+  getMonthIndex,
+  MONTHS_PER_YEAR,
+} from "@/domain/calendar/dates";
+import { passbookBalanceSchema } from "@/domain/schemes/passbook-balance";
+
+import { depositInputSchema } from "./deposit-input";
+
+/** The fields that PPF and SSY share. */
+export const scheduledDepositInputSchema = depositInputSchema.extend({
+  /** The amount of each deposit: a year's if `frequency` is `YEARLY`, a month's if `MONTHLY`. */
+  deposit: z.number(),
+  frequency: z.enum(["YEARLY", "MONTHLY"]),
+  /** 1 for January to 12 for December. Ignored if `frequency` is `MONTHLY`. */
+  depositCalendarMonth: z.number(),
+  isDepositByFifth: z.boolean(),
+  /** `true` runs to the legal maturity of an account opened on `startDate`. */
+  isExistingAccount: z.boolean(),
+  passbookBalance: passbookBalanceSchema.nullable(),
+});
+
+type ScheduledDepositInput = z.infer<typeof scheduledDepositInputSchema>;
+
+/** Deposits fall on `day` of every `intervalMonths`-th month, from `firstMonthIndex`. */
+interface DepositTiming {
+  readonly firstMonthIndex: number;
+  readonly intervalMonths: number;
+  readonly day: number;
+}
+
+export interface DepositSchedule extends DepositTiming {
+  /** No deposit falls after this month. */
+  readonly lastMonthIndex: number;
+  readonly amount: number;
+  /** Paid in with the first deposit. */
+  readonly initialAmount?: number;
+}
+
+/**
+ * Deposits fall on `startDate`'s day of the month, moved to the chosen side of `cutoffDay`. The
+ * first one is the earliest such date on or after `startDate`.
+ */
+export function getDepositTiming(input: ScheduledDepositInput, cutoffDay: number): DepositTiming {
+  const { startDate, frequency, depositCalendarMonth, isDepositByFifth } = input;
+  const startDay = getDayOfMonth(startDate);
+  const day = isDepositByFifth ? Math.min(startDay, cutoffDay) : Math.max(startDay, cutoffDay + 1);
+  const intervalMonths = frequency === "YEARLY" ? MONTHS_PER_YEAR : 1;
+  const monthOffset =
+    frequency === "YEARLY" ? depositCalendarMonth - getCalendarMonth(startDate) : 0;
+  const monthIndex = getMonthIndex(startDate) + monthOffset;
+  const isBeforeStart = buildDate(monthIndex, day) < startDate;
+  return {
+    firstMonthIndex: monthIndex + (isBeforeStart ? intervalMonths : 0),
+    intervalMonths,
+    day,
+  };
+}
+
+/** 0 in a month without a deposit. */
+export function getDepositInMonth(schedule: DepositSchedule, monthIndex: number): number {
+  const elapsedMonths = monthIndex - schedule.firstMonthIndex;
+  if (
+    elapsedMonths < 0 ||
+    elapsedMonths % schedule.intervalMonths !== 0 ||
+    monthIndex > schedule.lastMonthIndex
+  ) {
+    return 0;
+  }
+  return elapsedMonths === 0 ? schedule.amount + (schedule.initialAmount ?? 0) : schedule.amount;
+}
