@@ -126,6 +126,18 @@ describe("navigation", () => {
     expect(webViewProps.onShouldStartLoadWithRequest(request)).toBe(false);
   });
 
+  it.each([
+    { url: "https://example.com/", errorCount: 1 },
+    { url: "https://m.youtube.com/watch?v=abc", errorCount: 0 },
+    { url: "data:text/html;charset=utf-8;base64,", errorCount: 0 },
+  ])("calls onError $errorCount times after navigating to $url", ({ url, errorCount }) => {
+    const { webViewProps, onError } = renderPlayer(VIDEO);
+
+    webViewProps.onNavigationStateChange({ url });
+
+    expect(onError).toHaveBeenCalledTimes(errorCount);
+  });
+
   it("disables each WebView default that opens another app or window", () => {
     const { webViewProps } = renderPlayer(VIDEO);
 

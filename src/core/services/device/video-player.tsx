@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { WebView, type WebViewMessageEvent } from "react-native-webview";
+import { WebView, type WebViewMessageEvent, type WebViewNavigation } from "react-native-webview";
 
 import type { VideoPlayerProps } from "@/core/services/services";
 
@@ -12,7 +12,7 @@ const ALL_ORIGINS = ["*"];
 /** With an `onOpenWindow` handler, WebView cancels the request instead of loading it. */
 function ignoreWindowRequest(): void {}
 
-/** `onError` may follow `onReady`, but `onReady` never follows `onError`. Remount to retry. */
+/** `onError` is final and may follow `onReady`. Unmount the player then, and remount it to retry. */
 export function VideoPlayer({ source, onReady, onError }: VideoPlayerProps): ReactElement {
   const hasFailed = useRef(false);
   const isEmbed = "videoId" in source;
@@ -37,12 +37,20 @@ export function VideoPlayer({ source, onReady, onError }: VideoPlayerProps): Rea
     }
   }
 
+  // Android starts a navigation anyway when `isNavigationAllowed` does not answer within 250 ms.
+  function handleNavigation({ url }: WebViewNavigation): void {
+    if (url.startsWith("http") && !isNavigationAllowed({ url })) {
+      handleError();
+    }
+  }
+
   return (
     <WebView
       source={buildWebViewSource(source)}
       style={styles.webView}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={isNavigationAllowed}
+      onNavigationStateChange={handleNavigation}
       onOpenWindow={ignoreWindowRequest}
       allowsLinkPreview={false}
       allowsInlineMediaPlayback
