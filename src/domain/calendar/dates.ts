@@ -10,7 +10,9 @@ export const isoDateSchema = z.iso.date();
 export const yearMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
 export const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_QUARTER = 3;
 
+const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_DAYS_PER_MONTH = 31;
 const MIN_DAYS_PER_MONTH = 28;
 
@@ -81,7 +83,7 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return dayjs(endDate).diff(startDate, "day");
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
 /** The largest `n` for which `addMonths(startDate, n) <= endDate`. */

@@ -1,4 +1,4 @@
-import { addYears } from "@/domain/calendar/dates";
+import { addYears, type IsoDate } from "@/domain/calendar/dates";
 import { getFinancialYear, getFinancialYearEnd } from "@/domain/calendar/financial-year";
 
 import {
@@ -40,18 +40,31 @@ export function groupByFinancialYear({ entries }: Ledger): LedgerYear[] {
 }
 
 /**
- * Years counted from `openingDate`. On an anniversary, interest and payouts close the old year and
- * a contribution opens the new one, so that contribution must be a separate, later entry.
+ * On an anniversary, interest and its payout close the old year. A contribution, or a withdrawal in
+ * a separate later entry, opens the new one.
  */
+function opensNextYear(
+  entries: readonly LedgerEntry[],
+  index: number,
+  anniversary: IsoDate,
+): boolean {
+  if (entries[index]?.date !== anniversary) {
+    return false;
+  }
+  const { contribution, payout } = entries[index];
+  return contribution > 0 || (payout > 0 && entries[index - 1]?.date === anniversary);
+}
+
+/** Years counted from `openingDate`. */
 export function groupByTermYear({ openingDate, entries }: Ledger): LedgerYear[] {
   const years: LedgerYear[] = [];
   let startIndex = 0;
   for (let yearNumber = 1; startIndex < entries.length; yearNumber += 1) {
     const anniversary = addYears(openingDate, yearNumber);
     const entryCount = countEntriesThrough(entries, anniversary);
-    const lastEntry = entryCount > 0 ? entries[entryCount - 1] : undefined;
-    const opensNextYear = lastEntry?.date === anniversary && lastEntry.contribution > 0;
-    const endIndex = opensNextYear ? entryCount - 1 : entryCount;
+    const endIndex = opensNextYear(entries, entryCount - 1, anniversary)
+      ? entryCount - 1
+      : entryCount;
     if (endIndex > startIndex) {
       years.push(buildLedgerYear(String(yearNumber), entries.slice(startIndex, endIndex)));
       startIndex = endIndex;

@@ -18,7 +18,7 @@ export interface LedgerEntry {
 }
 
 export interface Ledger {
-  /** The start date, or the "balance as of" date of a running account. */
+  /** The date of the first deposit or disbursal, or the "balance as of" date of a running account. */
   readonly openingDate: IsoDate;
   /** 0 for a new deposit, the passbook balance of a running account, the principal of a loan. */
   readonly openingBalance: number;

@@ -41,7 +41,7 @@ function BarReadout({
       gap="$half"
       paddingHorizontal="$3"
       paddingVertical="$2"
-      borderRadius="$field"
+      borderRadius="$input"
       backgroundColor="$field"
     >
       <Text variant="small" weight="semibold">

@@ -19,7 +19,7 @@ export function Badge({ label, tone = "primary" }: BadgeProps): ReactElement {
       maxWidth="100%"
       paddingHorizontal={10}
       paddingVertical="$1"
-      borderRadius="$hero"
+      borderRadius="$panel"
       backgroundColor={`$${background}`}
     >
       <Text variant="caption" weight="semibold" color={`$${foreground}`} flexShrink={1}>

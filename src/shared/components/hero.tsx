@@ -28,7 +28,7 @@ export function Hero({
 }: HeroProps): ReactElement {
   const innerWidth = useLayout().contentWidth - 2 * HERO_PADDING;
   return (
-    <Column backgroundColor="$hero" borderRadius="$hero" padding={HERO_PADDING} gap="$3">
+    <Column backgroundColor="$hero" borderRadius="$panel" padding={HERO_PADDING} gap="$3">
       <Column gap="$2">
         <SpreadRow>
           <Text variant="small" color="$onHeroMuted" flexShrink={1}>

@@ -34,7 +34,7 @@ export function Notice({
       alignItems="flex-start"
       gap={10}
       padding="$3"
-      borderRadius="$field"
+      borderRadius="$input"
       backgroundColor={`$${background}`}
     >
       <Icon name={icon} color={foreground} size={18} />

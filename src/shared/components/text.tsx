@@ -1,8 +1,4 @@
 import { styled, Text as TamaguiText } from "@tamagui/core";
-import type { ReactElement, ReactNode } from "react";
-import { Text as NativeText } from "react-native";
-
-import { FONT_FAMILY } from "@/shared/theme/metrics";
 
 export const Text = styled(TamaguiText, {
   color: "$text",
@@ -33,6 +29,4 @@ export const Text = styled(TamaguiText, {
 export const TABULAR_FIGURES = { fontVariant: ["tabular-nums" as const] };
 
 /** Emphasis inside a `Text`. It inherits the size and colour. */
-export function Strong({ children }: { readonly children: ReactNode }): ReactElement {
-  return <NativeText style={{ fontFamily: FONT_FAMILY.semibold }}>{children}</NativeText>;
-}
+export const Strong = styled(TamaguiText, { fontFamily: "$semibold" });

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-interface ExclusiveAction {
+export interface ExclusiveAction {
   readonly isRunning: boolean;
   readonly runAction: () => void;
 }

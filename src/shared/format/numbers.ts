@@ -72,3 +72,8 @@ export function formatAxisAmount(amount: number): string {
 export function formatCount(count: number, singularNoun: string): string {
   return `${formatDecimal(count)} ${singularNoun}${count === 1 ? "" : "s"}`;
 }
+
+/** `part` as a percentage of `total`: "44%". "0%" when `total` is 0. */
+export function formatShare(part: number, total: number, maxDecimalCount = 0): string {
+  return formatPercent(total > 0 ? (part / total) * 100 : 0, maxDecimalCount);
+}

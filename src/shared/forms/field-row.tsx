@@ -16,7 +16,7 @@ export const FieldBox = styled(Row, {
   maxWidth: "100%",
   gap: "$1",
   paddingHorizontal: 12,
-  borderRadius: "$field",
+  borderRadius: "$input",
   borderWidth: 1,
   borderColor: "$border",
   backgroundColor: "$field",

@@ -6,8 +6,8 @@ import { Keyboard } from "react-native";
 import { TOUCH_TARGET } from "@/shared/theme/metrics";
 import { useColors } from "@/shared/theme/use-colors";
 
-const LIGHT_THUMB = require("../../../assets/controls/slider-thumb-light.png");
 const DARK_THUMB = require("../../../assets/controls/slider-thumb-dark.png");
+const LIGHT_THUMB = require("../../../assets/controls/slider-thumb-light.png");
 
 export interface SliderRange {
   readonly min: number;

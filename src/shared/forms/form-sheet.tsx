@@ -16,7 +16,7 @@ interface FormSheetProps<Values, Input> {
   readonly defaultValues: DefaultValues<Values>;
   readonly submitLabel: string;
   /** Does not close the sheet, so a failed save keeps what was typed. */
-  readonly onSubmit: (input: Input, values: Values) => void | Promise<void>;
+  readonly onSubmit: (input: Input, values: Values) => unknown;
   readonly onClose: () => void;
   /** A second button, such as Remove. */
   readonly secondaryAction?: Action;

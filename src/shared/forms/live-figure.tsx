@@ -12,6 +12,8 @@ import { useFieldRegistry } from "./field-registry";
 import { useFirstError } from "./form-errors";
 
 const MIN_WIDTH = 72;
+/** The figure takes nearly all free width; the buttons stretch only on a line of their own. */
+const FLEX_GROW = 100;
 
 /** "Check loan amount". Labels such as "80C", "HRA received" and "Apr 2026" keep their case. */
 function formatErrorPrompt(fieldLabel = "the marked fields"): string {
@@ -31,7 +33,7 @@ export function LiveFigure({ figure }: { readonly figure: Figure | null }): Reac
   const valueWidth = Math.max(MIN_WIDTH, estimateTextWidth(value, FONT_SIZE.figure)) * fontScale;
 
   return (
-    <Column role="status" flexGrow={1} flexShrink={1} style={{ flexBasis: valueWidth }}>
+    <Column role="status" flexGrow={FLEX_GROW} flexShrink={1} style={{ flexBasis: valueWidth }}>
       <Text variant="caption" color="$textMuted" numberOfLines={2}>
         {label}
       </Text>

@@ -1,7 +1,8 @@
 /** A 4 pt grid: `$3` is 12. */
 export const SPACE = { 0: 0, half: 2, 1: 4, 2: 8, 3: 12, 4: 16, 5: 20, 6: 24, 8: 32, true: 16 };
 
-export const RADIUS = { 0: 0, field: 10, card: 14, hero: 20, sheet: 24, pill: 999, true: 14 };
+/** A name must differ from every colour name, because Tamagui resolves theme values first. */
+export const RADIUS = { 0: 0, input: 10, card: 14, panel: 20, sheet: 24, pill: 999, true: 14 };
 
 export const FONT_SIZE = {
   display: 34,

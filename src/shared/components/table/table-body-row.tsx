@@ -11,8 +11,8 @@ import { CHEVRON_SIZE, type TableLayout, type TableRow } from "./table-layout";
 
 const ROW_HEIGHT = 38;
 const LAST_CELL_STYLE = {
-  borderBottomLeftRadius: RADIUS.field,
-  borderBottomRightRadius: RADIUS.field,
+  borderBottomLeftRadius: RADIUS.input,
+  borderBottomRightRadius: RADIUS.input,
 };
 
 interface TableBodyRowProps {
@@ -84,9 +84,9 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
         </Text>
         {chevron}
       </SpreadRow>
-      <Row flexWrap="wrap" columnGap="$2" rowGap="$1">
+      <Row flexWrap="wrap" justifyContent="space-between" columnGap="$2" rowGap="$1">
         {valueTitles.map((valueTitle, valueIndex) => (
-          <Column key={valueTitle} flexGrow={1} minWidth="30%" maxWidth="100%">
+          <Column key={valueTitle} minWidth="31%" maxWidth="100%">
             <Text
               variant="caption"
               color={valueIndex + 1 === layout.highlightedColumnIndex ? "$success" : "$textMuted"}

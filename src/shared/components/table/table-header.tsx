@@ -10,8 +10,8 @@ import type { TableLayout } from "./table-layout";
 
 const HEADER_CELL_STYLE = {
   gap: SPACE[1],
-  borderTopLeftRadius: RADIUS.field,
-  borderTopRightRadius: RADIUS.field,
+  borderTopLeftRadius: RADIUS.input,
+  borderTopRightRadius: RADIUS.input,
 };
 
 export function TableHeader({ layout }: { readonly layout: TableLayout }): ReactElement {

@@ -1,0 +1,38 @@
+import { useMemo } from "react";
+import { create } from "zustand";
+
+import type { Account } from "@/domain/accounts/account";
+
+interface AccountState {
+  readonly accounts: readonly Account[];
+  /** Accounts in their undo window: hidden, but still stored. */
+  readonly pendingDeletionIds: readonly string[];
+}
+
+export const useAccountStore = create<AccountState>(() => ({
+  accounts: [],
+  pendingDeletionIds: [],
+}));
+
+/** Every profile's accounts, without those pending deletion. */
+export function useAccounts(): readonly Account[] {
+  const { accounts, pendingDeletionIds } = useAccountStore();
+  return useMemo(
+    () => accounts.filter(({ id }) => !pendingDeletionIds.includes(id)),
+    [accounts, pendingDeletionIds],
+  );
+}
+
+export function useProfileAccounts(profileId: string): readonly Account[] {
+  const accounts = useAccounts();
+  return useMemo(
+    () => accounts.filter((account) => account.profileId === profileId),
+    [accounts, profileId],
+  );
+}
+
+export function useAccount(accountId: string | undefined): Account | undefined {
+  return useAccountStore(({ accounts, pendingDeletionIds }) =>
+    accounts.find(({ id }) => id === accountId && !pendingDeletionIds.includes(id)),
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+
+import { Card } from "@/shared/components/card";
+import { Table } from "@/shared/components/table/table";
+import type { TableRow } from "@/shared/components/table/table-layout";
+import { formatRupees } from "@/shared/format/numbers";
+
+import { BarChart } from "./bar-chart";
+import type { ChartSeries } from "./chart-series";
+import { Legend } from "./legend";
+
+interface YearFigures extends Pick<TableRow, "getDetailRows"> {
+  /** "2026-27" or "1". */
+  readonly label: string;
+  /** One per series. */
+  readonly barValues: readonly number[];
+  /** One per amount title. */
+  readonly amounts: readonly number[];
+}
+
+interface YearByYearCardProps {
+  readonly yearTitle: "FY" | "Year";
+  readonly series: readonly ChartSeries[];
+  /** What a screen reader says in place of the chart. */
+  readonly summary: string;
+  readonly amountTitles: readonly string[];
+  readonly years: readonly YearFigures[];
+}
+
+/** A bar chart above a folded table, with one bar and one row for each year. */
+export function YearByYearCard({
+  yearTitle,
+  series,
+  summary,
+  amountTitles,
+  years,
+}: YearByYearCardProps): ReactElement {
+  const bars = years.map(({ label, barValues }) => ({
+    axisLabel: label.split("-")[0],
+    title: `${yearTitle} ${label}`,
+    values: barValues,
+  }));
+  const rows = years.map(({ label, amounts, getDetailRows }) => ({
+    cells: [label, ...amounts.map(formatRupees)],
+    getDetailRows,
+  }));
+  return (
+    <Card title="Year by year" trailing={<Legend series={series} />}>
+      <BarChart series={series} bars={bars} summary={summary} />
+      <Table columns={[yearTitle, ...amountTitles]} rows={rows} preview={{ rowNoun: "years" }} />
+    </Card>
+  );
+}

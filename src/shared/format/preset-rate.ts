@@ -1,0 +1,16 @@
+import type { PresetRate } from "@/domain/rates/preset-rate";
+
+import { formatDate } from "./dates";
+import { formatPercent } from "./numbers";
+
+const SOURCE_LABELS: Record<PresetRate["source"], string> = {
+  NOTIFIED: "Official",
+  ASSUMPTION: "Assumed",
+  USER: "Your rate:",
+};
+
+/** "Official 7.1% as of 1 Oct 2026, may have changed" */
+export function describePresetRate({ rate, source, asOf, mayHaveChanged }: PresetRate): string {
+  const description = `${SOURCE_LABELS[source]} ${formatPercent(rate)} as of ${formatDate(asOf)}`;
+  return mayHaveChanged ? `${description}, may have changed` : description;
+}
