@@ -80,6 +80,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ["dev/dev-app.tsx"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     files: ["src/domain/**"],
     rules: {

@@ -9,7 +9,11 @@ const UNTRANSPILED_PACKAGES = [
   "@shopify/flash-list",
 ];
 
-const NODE_TEST_DIRECTORIES = ["<rootDir>/src/domain/", "<rootDir>/test/reference-cases/", "<rootDir>/test/native-config/"];
+const NODE_TEST_DIRECTORIES = [
+  "<rootDir>/src/domain/",
+  "<rootDir>/test/reference-cases/",
+  "<rootDir>/test/native-config/",
+];
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
 

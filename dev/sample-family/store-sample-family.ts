@@ -1,0 +1,1 @@
+export async function storeSampleFamily(_now: Date): Promise<void> {}

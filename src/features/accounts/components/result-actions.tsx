@@ -1,0 +1,54 @@
+import isDeepEqual from "fast-deep-equal";
+import type { ReactElement } from "react";
+
+import type { Account } from "@/domain/accounts/account";
+import type { Calculation } from "@/domain/accounts/calculation";
+import { Button } from "@/shared/components/button";
+
+import type { CalculationDescription } from "../calculation-description";
+import { CreateAccountButton } from "./create-account-button";
+import { ShareButton } from "./share-button";
+import { useAccountUpdate } from "../hooks/use-account-update";
+import { useRouteAccount } from "../hooks/use-route-account";
+
+interface UpdateAccountButtonProps {
+  readonly account: Account;
+  readonly calculation: Calculation;
+}
+
+function UpdateAccountButton({ account, calculation }: UpdateAccountButtonProps): ReactElement {
+  const { isRunning, runAction } = useAccountUpdate(account, calculation);
+  const isSaved = isDeepEqual(calculation.input, account.input);
+  return (
+    <Button
+      label={isSaved ? "Saved" : "Save changes"}
+      icon={isSaved ? "check" : undefined}
+      isDisabled={isSaved}
+      isBusy={isRunning}
+      fillsRow
+      onPress={runAction}
+    />
+  );
+}
+
+interface ResultActionsProps {
+  readonly calculation: Calculation;
+  readonly description: CalculationDescription;
+}
+
+/** Share and Save, for the footer of a result. */
+export function ResultActions({ calculation, description }: ResultActionsProps): ReactElement {
+  const account = useRouteAccount();
+  return (
+    <>
+      <ShareButton
+        description={{ ...description, title: account?.name ?? description.suggestedName }}
+      />
+      {account ? (
+        <UpdateAccountButton account={account} calculation={calculation} />
+      ) : (
+        <CreateAccountButton calculation={calculation} suggestedName={description.suggestedName} />
+      )}
+    </>
+  );
+}

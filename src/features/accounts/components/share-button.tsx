@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from "react";
+
+import type { SharedFile } from "@/core/services/services";
+import { useServices } from "@/core/services/services-context";
+import { useToday } from "@/core/services/use-today";
+import { Button } from "@/shared/components/button";
+import { ListCard } from "@/shared/components/card";
+import { IconTile } from "@/shared/components/icon-tile";
+import { ListRow } from "@/shared/components/list-row";
+import { Sheet } from "@/shared/components/sheet";
+import { showErrorToast } from "@/shared/components/toast-store";
+
+import type { CalculationDescription } from "../calculation-description";
+import { buildScheduleFile, buildSummaryFile } from "../shared-files";
+
+export function ShareButton({
+  description,
+}: {
+  readonly description: CalculationDescription;
+}): ReactElement {
+  const { sharer } = useServices();
+  const today = useToday();
+  const [isChoosingFormat, setIsChoosingFormat] = useState(false);
+  const { title, buildScheduleCsv } = description;
+
+  // The sheet closes afterwards, because on iOS it presents the system share sheet.
+  async function shareFile(file: SharedFile): Promise<void> {
+    try {
+      await sharer.shareFile(file);
+      setIsChoosingFormat(false);
+    } catch {
+      showErrorToast("Couldn’t share this. Please try again.");
+    }
+  }
+
+  function shareSummary(): void {
+    void shareFile(buildSummaryFile(description, today));
+  }
+
+  return (
+    <>
+      <Button
+        label="Share"
+        icon="share-variant"
+        variant="secondary"
+        onPress={buildScheduleCsv ? () => setIsChoosingFormat(true) : shareSummary}
+      />
+      {isChoosingFormat && buildScheduleCsv && (
+        <Sheet title="Share" onClose={() => setIsChoosingFormat(false)}>
+          <ListCard>
+            <ListRow
+              title="Summary"
+              subtitle="Your inputs and the result, as text"
+              leading={<IconTile icon="text-box-outline" />}
+              onPress={shareSummary}
+            />
+            <ListRow
+              title="Full schedule"
+              subtitle="Every month, as a CSV file for a spreadsheet"
+              leading={<IconTile icon="table" tone="success" />}
+              onPress={() => void shareFile(buildScheduleFile(title, buildScheduleCsv()))}
+            />
+          </ListCard>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+  type RouteProp,
+} from "@react-navigation/native";
+import isDeepEqual from "fast-deep-equal";
+import { useState, type ReactElement } from "react";
+import { useFormState } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import type { StackRoutes } from "@/core/navigation/routes";
+import type { Calculation } from "@/domain/accounts/calculation";
+import { DiscardSheet } from "@/shared/forms/discard-sheet";
+
+import { useRouteAccount } from "../hooks/use-route-account";
+
+interface UnsavedEditsGuardProps {
+  readonly calculation: Calculation | null;
+  readonly guardsNewDraft: boolean;
+}
+
+function useHasUnsavedEdits({ calculation, guardsNewDraft }: UnsavedEditsGuardProps): boolean {
+  const { accountId } = useRoute<RouteProp<StackRoutes, "CalculatorForm">>().params;
+  const account = useRouteAccount();
+  const [openedInput] = useState(account?.input);
+  const { isDirty } = useFormState();
+
+  if (!account) {
+    const wasDeleted = accountId !== undefined;
+    return guardsNewDraft && isDirty && !wasDeleted;
+  }
+  const isUntouched = !isDirty && account.input === openedInput;
+  return !isUntouched && !isDeepEqual(calculation?.input, account.input);
+}
+
+/** Asks before Back, Android back or the iOS swipe discards the form's edits. */
+export function UnsavedEditsGuard(props: UnsavedEditsGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(useHasUnsavedEdits(props), ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  return (
+    blockedAction && (
+      <DiscardSheet
+        onKeep={() => setBlockedAction(null)}
+        onDiscard={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+      />
+    )
+  );
+}

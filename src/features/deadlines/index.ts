@@ -1,0 +1,2 @@
+export { DeadlinesScreen } from "./screens/deadlines-screen";
+export { ReminderEffects } from "./components/reminder-effects";

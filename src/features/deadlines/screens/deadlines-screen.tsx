@@ -1,0 +1,3 @@
+export function DeadlinesScreen(): null {
+  return null;
+}

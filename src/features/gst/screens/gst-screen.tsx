@@ -1,0 +1,3 @@
+export function GstScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AccountTodayCard(_props: { readonly account: unknown }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileTotalsHero(): null {
+  return null;
+}

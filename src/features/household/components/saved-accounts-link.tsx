@@ -1,0 +1,3 @@
+export function SavedAccountsLink(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeTaxHero(): null {
+  return null;
+}

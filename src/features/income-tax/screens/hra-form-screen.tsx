@@ -1,0 +1,3 @@
+export function HraFormScreen(): null {
+  return null;
+}

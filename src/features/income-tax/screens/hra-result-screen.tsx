@@ -1,0 +1,3 @@
+export function HraResultScreen(_props: { readonly input: unknown }): null {
+  return null;
+}

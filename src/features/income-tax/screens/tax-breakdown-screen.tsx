@@ -1,0 +1,3 @@
+export function TaxBreakdownScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaxFormScreen(_props: { readonly salaryMonth?: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaxResultScreen(_props: { readonly input: unknown }): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { LearnScreen } from "./screens/learn-screen";
+export { GuideScreen } from "./screens/guide-screen";

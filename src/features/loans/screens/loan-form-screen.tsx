@@ -1,0 +1,3 @@
+export function LoanFormScreen(_props: { readonly type: unknown }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LoanResultScreen(_props: { readonly calculation: unknown }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileSwitcher(): null {
+  return null;
+}

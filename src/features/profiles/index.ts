@@ -1,0 +1,2 @@
+export { ProfilesScreen } from "./screens/profiles-screen";
+export { ProfileSwitcher } from "./components/profile-switcher";

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+
+import { useToday } from "@/core/services/use-today";
+import { formatDate } from "@/shared/format/dates";
+import { formatRupees } from "@/shared/format/numbers";
+import { DateField } from "@/shared/forms/date-field";
+import { FoldedSection } from "@/shared/forms/folded-section";
+import { NumberField } from "@/shared/forms/number-field";
+
+import { passbookFormSchema } from "../passbook-form";
+
+const FIELD_NAMES = ["passbookBalance"];
+
+/** "Balance as of", for a form whose `passbookBalance` uses `passbookFormSchema`. */
+export function PassbookSection(): ReactElement {
+  const today = useToday();
+  const balance = passbookFormSchema.safeParse(useWatch({ name: "passbookBalance" })).data;
+  return (
+    <FoldedSection
+      title="Already running?"
+      summary={
+        balance
+          ? `${formatRupees(balance.amount)} as of ${formatDate(balance.date)}`
+          : "Start from your latest balance"
+      }
+      icon="book-open-outline"
+      tone="accent"
+      fieldNames={FIELD_NAMES}
+    >
+      <NumberField
+        name="passbookBalance.amount"
+        label="Balance"
+        hint="From your passbook or statement"
+        unit="rupees"
+      />
+      <DateField name="passbookBalance.date" label="Balance as of" maximumDate={today} />
+    </FoldedSection>
+  );
+}

@@ -1,0 +1,1 @@
+export { renderSchemeForm, renderSchemeResult } from "./scheme-screens";

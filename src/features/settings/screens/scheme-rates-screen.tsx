@@ -1,0 +1,3 @@
+export function SchemeRatesScreen(): null {
+  return null;
+}
