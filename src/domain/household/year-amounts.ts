@@ -1,0 +1,147 @@
+import { buildLedger } from "@/domain/accounts/build-ledger";
+import type { CalculationOf } from "@/domain/accounts/calculation";
+import { buildDate, getMonthIndex, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import {
+  getFinancialYearEnd,
+  getFinancialYearStart,
+  listFinancialYearMonths,
+  type FinancialYear,
+} from "@/domain/calendar/financial-year";
+import { getBalanceOn, sumEntries, type Ledger, type LedgerTotals } from "@/domain/ledger/ledger";
+import { buildSavingsLedger, type SavingsInput } from "@/domain/schemes/deposits/savings";
+import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
+import {
+  buildEpfLedger,
+  calculateEmployeeEpfForMonth,
+  calculateEmployeeEpfForYear,
+  type EpfInput,
+} from "@/domain/schemes/retirement/epf";
+
+/** Returns above the assumed rate do not explain a balance beyond this multiple of the schedule's. */
+const MAX_BALANCE_TO_SCHEDULE_RATIO = 2;
+
+interface RunningInput {
+  readonly startDate: IsoDate;
+  readonly passbookBalance: PassbookBalance | null;
+}
+
+/** The totals of the entries in `fy` that are dated on or before `lastDate`. */
+export function sumYearEntries(
+  { entries }: Ledger,
+  fy: FinancialYear,
+  lastDate = getFinancialYearEnd(fy),
+): LedgerTotals {
+  const yearStart = getFinancialYearStart(fy);
+  const yearEnd = getFinancialYearEnd(fy);
+  return sumEntries(
+    entries.filter(({ date }) => date >= yearStart && date <= yearEnd && date <= lastDate),
+  );
+}
+
+/** Whether the passbook balance shows that the account was running before `startDate`. */
+function predatesStartDate(
+  startDate: IsoDate,
+  passbook: PassbookBalance,
+  schedule: Ledger,
+): boolean {
+  return (
+    passbook.date <= startDate ||
+    passbook.amount > MAX_BALANCE_TO_SCHEDULE_RATIO * getBalanceOn(schedule, passbook.date)
+  );
+}
+
+/** The number of instalments before `startDate` that the passbook balance is large enough to hold. */
+function countEarlierInstalments(
+  { startDate, passbookBalance }: RunningInput,
+  schedule: Ledger,
+): number {
+  const firstInstalment = schedule.entries.find(({ contribution }) => contribution > 0);
+  if (
+    !passbookBalance ||
+    !firstInstalment ||
+    !predatesStartDate(startDate, passbookBalance, schedule)
+  ) {
+    return 0;
+  }
+  const surplus = passbookBalance.amount - getBalanceOn(schedule, passbookBalance.date);
+  return Math.max(0, Math.floor(surplus / firstInstalment.contribution));
+}
+
+/** The first day of each month in `fy` that had an instalment before `schedule` opens. */
+function listEarlierInstalmentDates(
+  input: RunningInput,
+  schedule: Ledger,
+  intervalMonths: number,
+  fy: FinancialYear,
+): IsoDate[] {
+  const instalmentCount = countEarlierInstalments(input, schedule);
+  const openingMonthIndex = getMonthIndex(schedule.openingDate);
+  return listFinancialYearMonths(fy)
+    .map(getMonthIndex)
+    .filter((monthIndex) => {
+      const intervalCount = (openingMonthIndex - monthIndex) / intervalMonths;
+      return (
+        Number.isInteger(intervalCount) && intervalCount >= 1 && intervalCount <= instalmentCount
+      );
+    })
+    .map((monthIndex) => buildDate(monthIndex, 1));
+}
+
+/** Every contribution in `fy`, including those before a passbook balance. */
+export function calculateYearContribution<Type extends "PPF" | "SSY" | "ELSS" | "NPS">(
+  { type, input }: CalculationOf<Type>,
+  fy: FinancialYear,
+): number {
+  const schedule = buildLedger<Type>({ type, input: { ...input, passbookBalance: null } });
+  const scheduledAmount = sumYearEntries(schedule, fy).contribution;
+  const frequency = "frequency" in input ? input.frequency : "MONTHLY";
+  if (frequency === "ONE_TIME") {
+    return scheduledAmount;
+  }
+  const intervalMonths = frequency === "YEARLY" ? MONTHS_PER_YEAR : 1;
+  const earlierDates = listEarlierInstalmentDates(input, schedule, intervalMonths, fy);
+  const firstInstalment = getBalanceOn(schedule, schedule.openingDate);
+  return scheduledAmount + earlierDates.length * firstInstalment;
+}
+
+/** The employee's share of every wage month in `fy`, including those before a passbook balance. */
+export function calculateYearEmployeeEpf(input: EpfInput, fy: FinancialYear): number {
+  const schedule = buildEpfLedger({ ...input, passbookBalance: null });
+  return listEarlierInstalmentDates(input, schedule, 1, fy).reduce(
+    (total, date) => total + calculateEmployeeEpfForMonth({ ...input, startDate: date }, date),
+    calculateEmployeeEpfForYear(input, fy),
+  );
+}
+
+/** The schedule before `passbook`. It covers all of `fy` if the account predates `startDate`. */
+function buildPastSavingsSchedule(
+  input: SavingsInput,
+  passbook: PassbookBalance,
+  fy: FinancialYear,
+): Ledger {
+  const schedule = buildSavingsLedger({ ...input, passbookBalance: null });
+  const yearStart = getFinancialYearStart(fy);
+  if (input.startDate <= yearStart || !predatesStartDate(input.startDate, passbook, schedule)) {
+    return schedule;
+  }
+  return buildSavingsLedger({
+    ...input,
+    startDate: yearStart,
+    initialDeposit: passbook.amount,
+    tenureMonths: input.tenureMonths + getMonthIndex(input.startDate) - getMonthIndex(yearStart),
+    passbookBalance: null,
+  });
+}
+
+/** The interest credited in `fy`. Before a passbook balance, the schedule is scaled to reach it. */
+export function calculateYearSavingsInterest(input: SavingsInput, fy: FinancialYear): number {
+  const { interest } = sumYearEntries(buildSavingsLedger(input), fy);
+  const passbook = input.passbookBalance;
+  if (passbook === null) {
+    return interest;
+  }
+  const schedule = buildPastSavingsSchedule(input, passbook, fy);
+  const scheduledBalance = getBalanceOn(schedule, passbook.date);
+  const scale = scheduledBalance > 0 ? passbook.amount / scheduledBalance : 0;
+  return interest + scale * sumYearEntries(schedule, fy, passbook.date).interest;
+}
