@@ -36,3 +36,23 @@ export function useAccount(accountId: string | undefined): Account | undefined {
     accounts.find(({ id }) => id === accountId && !pendingDeletionIds.includes(id)),
   );
 }
+
+export function getAccount(accountId: string): Account {
+  const account = useAccountStore.getState().accounts.find(({ id }) => id === accountId);
+  if (!account) {
+    throw new Error(`No account with accountId="${accountId}"`);
+  }
+  return account;
+}
+
+export function addPendingDeletion(accountId: string): void {
+  useAccountStore.setState(({ pendingDeletionIds }) => ({
+    pendingDeletionIds: [...pendingDeletionIds, accountId],
+  }));
+}
+
+export function removePendingDeletion(accountId: string): void {
+  useAccountStore.setState(({ pendingDeletionIds }) => ({
+    pendingDeletionIds: pendingDeletionIds.filter((id) => id !== accountId),
+  }));
+}

@@ -1,14 +1,14 @@
 import { randomUUID } from "expo-crypto";
 
 import { buildKey } from "@/core/storage/storage-keys";
-import { enqueueWrite, writeRecord } from "@/core/storage/write-records";
+import { enqueueWrite, removeRecords, writeRecord } from "@/core/storage/write-records";
 import type { Account, AccountDetails } from "@/domain/accounts/account";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { summarizeAccount } from "@/domain/accounts/summarize-account";
 import { MAX_ACCOUNT_COUNT } from "@/domain/limits";
 import { formatCount } from "@/shared/format/numbers";
 
-import { useAccountStore } from "./account-store";
+import { getAccount, useAccountStore } from "./account-store";
 import { RefusedWriteError } from "./attempt-write";
 import { getProfile } from "./profile-store";
 
@@ -31,43 +31,41 @@ function writeAccount(account: Account): Promise<void> {
   return writeRecord(buildKey("account", account.id), account);
 }
 
+async function insertAccount(
+  content: SummarizedCalculation & AccountFields,
+  now: Date,
+): Promise<Account> {
+  if (useAccountStore.getState().accounts.length >= MAX_ACCOUNT_COUNT) {
+    throw new RefusedWriteError(
+      `You can keep up to ${formatCount(MAX_ACCOUNT_COUNT, "account")}. Delete one to save another.`,
+    );
+  }
+  const account = {
+    ...content,
+    id: randomUUID(),
+    hasMaturityReminder: false,
+    createdAt: now.toISOString(),
+  };
+  await writeAccount(account);
+  useAccountStore.setState(({ accounts }) => ({ accounts: [...accounts, account] }));
+  return account;
+}
+
 export function createAccount(
   calculation: Calculation,
   fields: AccountFields,
   now: Date,
 ): Promise<Account> {
-  return enqueueWrite(async () => {
-    const { accounts } = useAccountStore.getState();
-    if (accounts.length >= MAX_ACCOUNT_COUNT) {
-      throw new RefusedWriteError(
-        `You can keep up to ${formatCount(MAX_ACCOUNT_COUNT, "account")}. Delete one to save another.`,
-      );
-    }
-    const account = {
-      ...attachSummary(calculation, now),
-      ...fields,
-      id: randomUUID(),
-      hasMaturityReminder: false,
-      createdAt: now.toISOString(),
-    };
-    await writeAccount(account);
-    useAccountStore.setState({ accounts: [...accounts, account] });
-    return account;
-  });
+  return enqueueWrite(() => insertAccount({ ...attachSummary(calculation, now), ...fields }, now));
 }
 
 function replaceAccount(accountId: string, update: (account: Account) => Account): Promise<void> {
   return enqueueWrite(async () => {
-    const { accounts } = useAccountStore.getState();
-    const storedAccount = accounts.find(({ id }) => id === accountId);
-    if (!storedAccount) {
-      throw new Error(`No account with accountId="${accountId}"`);
-    }
-    const updatedAccount = update(storedAccount);
+    const updatedAccount = update(getAccount(accountId));
     await writeAccount(updatedAccount);
-    useAccountStore.setState({
-      accounts: accounts.map((account) => (account === storedAccount ? updatedAccount : account)),
-    });
+    useAccountStore.setState(({ accounts }) => ({
+      accounts: accounts.map((account) => (account.id === accountId ? updatedAccount : account)),
+    }));
   });
 }
 
@@ -88,4 +86,21 @@ export function updateAccountFields(
   fields: Partial<AccountFields & Pick<AccountDetails, "hasMaturityReminder">>,
 ): Promise<void> {
   return replaceAccount(accountId, (account) => ({ ...account, ...fields }));
+}
+
+/** Copies the stored summary too, so an input outside today's limits can still be duplicated. */
+export function duplicateAccount(accountId: string, name: string, now: Date): Promise<Account> {
+  return enqueueWrite(() =>
+    insertAccount({ ...getAccount(accountId), name, updatedAt: now.toISOString() }, now),
+  );
+}
+
+/** Also succeeds when the account was already deleted with its profile. */
+export function deleteAccount(accountId: string): Promise<void> {
+  return enqueueWrite(async () => {
+    await removeRecords([buildKey("account", accountId)]);
+    useAccountStore.setState(({ accounts }) => ({
+      accounts: accounts.filter(({ id }) => id !== accountId),
+    }));
+  });
 }

@@ -1,2 +1,3 @@
-export { ProfilesScreen } from "./screens/profiles-screen";
+export { ProfileRow } from "./components/profile-row";
 export { ProfileSwitcher } from "./components/profile-switcher";
+export { ProfilesScreen } from "./screens/profiles-screen";

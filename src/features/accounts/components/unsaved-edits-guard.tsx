@@ -1,20 +1,13 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  useRoute,
-  type NavigationAction,
-  type RouteProp,
-} from "@react-navigation/native";
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import isDeepEqual from "fast-deep-equal";
 import { useState, type ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { Keyboard } from "react-native";
 
-import type { StackRoutes } from "@/core/navigation/routes";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { DiscardSheet } from "@/shared/forms/discard-sheet";
 
-import { useRouteAccount } from "../hooks/use-route-account";
+import { useIsRouteAccountDeleted, useRouteAccount } from "../hooks/use-route-account";
 
 interface UnsavedEditsGuardProps {
   readonly calculation: Calculation | null;
@@ -22,14 +15,13 @@ interface UnsavedEditsGuardProps {
 }
 
 function useHasUnsavedEdits({ calculation, guardsNewDraft }: UnsavedEditsGuardProps): boolean {
-  const { accountId } = useRoute<RouteProp<StackRoutes, "CalculatorForm">>().params;
+  const isDeleted = useIsRouteAccountDeleted();
   const account = useRouteAccount();
   const [openedInput] = useState(account?.input);
   const { isDirty } = useFormState();
 
   if (!account) {
-    const wasDeleted = accountId !== undefined;
-    return guardsNewDraft && isDirty && !wasDeleted;
+    return guardsNewDraft && isDirty && !isDeleted;
   }
   const isUntouched = !isDirty && account.input === openedInput;
   return !isUntouched && !isDeepEqual(calculation?.input, account.input);

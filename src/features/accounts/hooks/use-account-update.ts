@@ -7,7 +7,7 @@ import type { Account } from "@/domain/accounts/account";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { useExclusiveAction, type ExclusiveAction } from "@/shared/components/use-exclusive-action";
 
-import { confirmSave } from "../confirm-save";
+import { confirmSave } from "@/shared/components/confirm-save";
 
 /** Saves `calculation` into `account`. Does nothing while `calculation` is `null`. */
 export function useAccountUpdate(

@@ -15,6 +15,11 @@ export function useRouteAccount(): Account | undefined {
   return useAccount(useRoute<CalculatorRoute>().params.accountId);
 }
 
+export function useIsRouteAccountDeleted(): boolean {
+  const { accountId } = useRoute<CalculatorRoute>().params;
+  return useAccount(accountId) === undefined && accountId !== undefined;
+}
+
 /** The profile of the route's account, or the active profile for a new calculation. */
 export function useRouteProfile(): Profile {
   const activeProfile = useActiveProfile();

@@ -10,6 +10,7 @@ import type { FormSchema, LiveForm } from "@/shared/forms/use-live-form";
 import { CalculatorHeaderActions } from "../components/calculator-header-actions";
 import { FormActions } from "../components/form-actions";
 import { UnsavedEditsGuard } from "../components/unsaved-edits-guard";
+import { useCloseOnDeletion } from "../hooks/use-close-on-deletion";
 import { useDraftCalculation } from "../hooks/use-draft-calculation";
 import { useRouteAccount, useRouteProfile } from "../hooks/use-route-account";
 
@@ -59,6 +60,7 @@ export function CalculatorFormScreen<Type extends CalculatorType, Values extends
 }: CalculatorFormScreenProps<Type, Values>): ReactElement {
   const account = useRouteAccount();
   const profile = useRouteProfile();
+  useCloseOnDeletion();
   return (
     <FormScreen
       form={form}

@@ -1,0 +1,111 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Animated, Pressable, StyleSheet } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { Icon } from "@/shared/components/icon";
+import { Column, Row } from "@/shared/components/stack";
+import { Text } from "@/shared/components/text";
+import { Touchable } from "@/shared/components/touchable";
+import { useLayout } from "@/shared/theme/use-layout";
+
+const BUTTON_WIDTH = 76;
+const ACTIVATION_DISTANCE = 12;
+/** A swipe across this fraction of the row deletes without a tap on the button. */
+const FULL_SWIPE_FRACTION = 0.65;
+const SNAP_DURATION_MS = 160;
+
+function DeleteButton({ onPress }: { readonly onPress: () => void }): ReactElement {
+  return (
+    <Row position="absolute" inset={0} justifyContent="flex-end" backgroundColor="$danger">
+      <Touchable
+        aria-label="Delete"
+        onPress={onPress}
+        style={{ width: BUTTON_WIDTH, height: "100%", alignItems: "center" }}
+      >
+        <Icon name="trash-can-outline" color="onPrimary" size={22} />
+        <Text variant="caption" weight="medium" color="$onPrimary" allowFontScaling={false}>
+          Delete
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+interface SwipeToDeleteProps {
+  readonly gestureId: string;
+  /** Whether the Delete button is revealed. */
+  readonly isOpen: boolean;
+  readonly onOpenChange: (isOpen: boolean) => void;
+  readonly onDelete: () => void;
+  /** Must be opaque, because it covers the button. */
+  readonly children: ReactNode;
+}
+
+export function SwipeToDelete({
+  gestureId,
+  isOpen,
+  onOpenChange,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
+  const { contentWidth } = useLayout();
+  const restOffset = isOpen ? -BUTTON_WIDTH : 0;
+  const [translateX] = useState(() => new Animated.Value(restOffset));
+  const [phase, setPhase] = useState<"closed" | "dragging" | "released">(
+    isOpen ? "released" : "closed",
+  );
+
+  useEffect(() => {
+    if (phase !== "released") {
+      return;
+    }
+    const snap = Animated.timing(translateX, {
+      toValue: restOffset,
+      duration: SNAP_DURATION_MS,
+      useNativeDriver: false,
+    });
+    snap.start(({ finished }) => {
+      if (finished && restOffset === 0) {
+        setPhase("closed");
+      }
+    });
+    return () => snap.stop();
+  }, [phase, restOffset, translateX]);
+
+  const pan = Gesture.Pan()
+    .withTestId(gestureId)
+    .runOnJS(true)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => setPhase("dragging"))
+    .onUpdate(({ translationX }) => translateX.setValue(Math.min(0, restOffset + translationX)))
+    .onEnd(({ translationX }, isCompleted) => {
+      const revealedWidth = -(restOffset + translationX);
+      const isFullSwipe = isCompleted && revealedWidth > contentWidth * FULL_SWIPE_FRACTION;
+      setPhase("released");
+      if (isFullSwipe) {
+        onDelete();
+      } else {
+        onOpenChange(revealedWidth > BUTTON_WIDTH / 2);
+      }
+    });
+
+  return (
+    <Column>
+      {phase !== "closed" && <DeleteButton onPress={onDelete} />}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX }] }}>
+          {children}
+          {phase !== "closed" && (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={() => onOpenChange(false)}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </Column>
+  );
+}

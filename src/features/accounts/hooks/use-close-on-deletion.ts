@@ -1,0 +1,20 @@
+import { useRoute } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { useStackNavigation } from "@/core/navigation/routes";
+
+import { useIsRouteAccountDeleted } from "./use-route-account";
+
+/** Pops the current form, and every screen above it, once its account is deleted. */
+export function useCloseOnDeletion(): void {
+  const navigation = useStackNavigation();
+  const { key } = useRoute();
+  const isDeleted = useIsRouteAccountDeleted();
+
+  useEffect(() => {
+    if (isDeleted) {
+      const { routes } = navigation.getState();
+      navigation.pop(routes.length - routes.findIndex((route) => route.key === key));
+    }
+  }, [isDeleted, navigation, key]);
+}
