@@ -1,2 +1,5 @@
-export { DeadlinesScreen } from "./screens/deadlines-screen";
+export { getDeadlineTitle } from "@/core/reminders/deadline-text";
+
+export { MaturityReminderToggle } from "./components/maturity-reminder-toggle";
 export { ReminderEffects } from "./components/reminder-effects";
+export { DeadlinesScreen } from "./screens/deadlines-screen";
