@@ -1,5 +1,6 @@
 import {
   buildDate,
+  countDaysBetween,
   getDayOfMonth,
   getMonthIndex,
   MONTHS_PER_YEAR,
@@ -7,7 +8,7 @@ import {
 } from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 
-import { buildMonthEnd, DAYS_PER_YEAR, getDayIndex, isMarch } from "./accrual-calendar";
+import { buildMonthEnd, DAYS_PER_YEAR, isMarch } from "./accrual-calendar";
 import type { SingleDepositInput } from "./deposit-input";
 import { LedgerBuilder } from "./ledger-builder";
 
@@ -31,11 +32,11 @@ export function buildCumulativeLedger(
   const startDay = getDayOfMonth(startDate);
   const builder = new LedgerBuilder();
   let wholeYears = 0;
-  let anniversaryDayIndex = 0;
+  let anniversaryDate = startDate;
 
   function accrueInterest(date: IsoDate): void {
     if (date > startDate && date < endDate) {
-      const elapsedYears = wholeYears + (getDayIndex(date) - anniversaryDayIndex) / DAYS_PER_YEAR;
+      const elapsedYears = wholeYears + countDaysBetween(anniversaryDate, date) / DAYS_PER_YEAR;
       // `tenureYears` counts a month as 1/12 year, which a run of 31-day months can exceed.
       const value = principal * calculateGrowth(Math.min(elapsedYears, tenureYears));
       builder.addInterest(date, value - builder.balance);
@@ -48,7 +49,7 @@ export function buildCumulativeLedger(
     const elapsedMonths = monthIndex - startMonthIndex;
     if (elapsedMonths % MONTHS_PER_YEAR === 0) {
       wholeYears = elapsedMonths / MONTHS_PER_YEAR;
-      anniversaryDayIndex = getDayIndex(date);
+      anniversaryDate = date;
     }
     accrueInterest(date);
     if (isMarch(monthIndex) && date < buildMonthEnd(monthIndex)) {

@@ -1,11 +1,17 @@
 import { z } from "zod";
 
-import { addDays, addMonths, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import {
+  addDays,
+  addMonths,
+  MONTHS_PER_QUARTER,
+  MONTHS_PER_YEAR,
+  type IsoDate,
+} from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { roundToRupee } from "@/domain/money/rounding";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import { DAYS_PER_YEAR, MONTHS_PER_QUARTER } from "./accrual-calendar";
+import { DAYS_PER_YEAR } from "./accrual-calendar";
 import { calculateCompoundGrowth, PERIODS_PER_YEAR } from "./compound-growth";
 import { buildCumulativeLedger } from "./cumulative-ledger";
 import { providerSchema, singleDepositInputSchema } from "./deposit-input";
@@ -40,6 +46,16 @@ export interface FdResult extends SchemeResult {
 /** The whole term in months, which is fractional if it has days. */
 export function countFdMonths({ tenureYears, tenureMonths, tenureDays }: FdTenure): number {
   return (tenureYears + tenureDays / DAYS_PER_YEAR) * MONTHS_PER_YEAR + tenureMonths;
+}
+
+/** A cumulative FD with a term below `minCompoundingMonths` does not compound. */
+export function hasSimpleInterest(tenure: FdTenure): boolean {
+  return countFdMonths(tenure) < RULES.bank.minCompoundingMonths;
+}
+
+/** The effective yearly rate of a cumulative FD, in percent. */
+export function calculateAnnualYield({ annualRate, compounding }: FdInput): number {
+  return (calculateCompoundGrowth(annualRate, PERIODS_PER_YEAR[compounding], 1) - 1) * 100;
 }
 
 /** Section 80C covers a bank's five-year tax-saver and every five-year time deposit. */
@@ -97,7 +113,7 @@ export function buildFdLedger(input: FdInput): Ledger {
     });
   }
 
-  const isSimpleInterest = monthCount < RULES.bank.minCompoundingMonths;
+  const isSimpleInterest = hasSimpleInterest(input);
   return buildCumulativeLedger(input, {
     endDate,
     tenureYears: monthCount / MONTHS_PER_YEAR,

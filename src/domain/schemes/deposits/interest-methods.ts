@@ -2,11 +2,12 @@ import {
   countDaysInMonth,
   getDayOfMonth,
   getMonthIndex,
+  MONTHS_PER_QUARTER,
   MONTHS_PER_YEAR,
   type IsoDate,
 } from "@/domain/calendar/dates";
 
-import { buildMonthEnd, DAYS_PER_YEAR, MONTHS_PER_QUARTER } from "./accrual-calendar";
+import { buildMonthEnd, DAYS_PER_YEAR } from "./accrual-calendar";
 
 /** How a running account earns interest and when the interest is credited. */
 export interface InterestMethod {

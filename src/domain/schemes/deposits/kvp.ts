@@ -21,7 +21,7 @@ export interface KvpResult extends SchemeResult {
 }
 
 /** The notified term takes precedence, since the formula is a month too long at some rates. */
-function getDoublingMonths(annualRate: number): number | null {
+export function getDoublingMonths(annualRate: number): number | null {
   const notifiedTerm = RULES.notifiedTerms.find(({ rate }) => rate === annualRate);
   const monthCount =
     notifiedTerm?.months ??

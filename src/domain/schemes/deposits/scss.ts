@@ -1,17 +1,18 @@
 import { z } from "zod";
 
-import { addYears, buildDate, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
+import {
+  addYears,
+  buildDate,
+  countDaysBetween,
+  getMonthIndex,
+  MONTHS_PER_QUARTER,
+  type IsoDate,
+} from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { roundToRupee } from "@/domain/money/rounding";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import {
-  buildMonthEnd,
-  getDayIndex,
-  getPeriodEndIndex,
-  getPeriodStartIndex,
-  MONTHS_PER_QUARTER,
-} from "./accrual-calendar";
+import { buildMonthEnd, getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
 import { PERIODS_PER_YEAR } from "./compound-growth";
 import { singleDepositInputSchema } from "./deposit-input";
 import { LedgerBuilder } from "./ledger-builder";
@@ -35,9 +36,9 @@ function calculateQuarterlyInterest({ principal, annualRate }: ScssInput): numbe
 /** The share of the days in `date`'s calendar quarter that precede `date`. */
 function getElapsedQuarterShare(date: IsoDate): number {
   const firstMonthIndex = getPeriodStartIndex(getMonthIndex(date), MONTHS_PER_QUARTER);
-  const firstDayIndex = getDayIndex(buildDate(firstMonthIndex, 1));
-  const dayCount = getDayIndex(buildDate(firstMonthIndex + MONTHS_PER_QUARTER, 1)) - firstDayIndex;
-  return (getDayIndex(date) - firstDayIndex) / dayCount;
+  const quarterStart = buildDate(firstMonthIndex, 1);
+  const nextQuarterStart = buildDate(firstMonthIndex + MONTHS_PER_QUARTER, 1);
+  return countDaysBetween(quarterStart, date) / countDaysBetween(quarterStart, nextQuarterStart);
 }
 
 /**

@@ -1,0 +1,48 @@
+import { hasSimpleInterest, type FdInput, type FdResult } from "@/domain/schemes/deposits/fd";
+import type { Figure } from "@/shared/format/figure";
+import { formatCount } from "@/shared/format/numbers";
+
+import type { SchemeDescription } from "../../scheme-definition";
+import { describeProvider, describeSingleDeposit } from "../describe-deposit";
+
+export const PAYOUT_LABELS: Record<FdInput["payout"], string> = {
+  cumulative: "At maturity",
+  monthly: "Monthly",
+  quarterly: "Quarterly",
+};
+
+export const COMPOUNDING_LABELS: Record<FdInput["compounding"], string> = {
+  monthly: "Every month",
+  quarterly: "Every quarter",
+  yearly: "Every year",
+};
+
+/** The term in the units that were entered: "1 year 10 days", "444 days". */
+function formatTerm({ tenureYears, tenureMonths, tenureDays }: FdInput): string {
+  return Object.entries({ year: tenureYears, month: tenureMonths, day: tenureDays })
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => formatCount(count, unit))
+    .join(" ");
+}
+
+function describeCompounding(input: FdInput): Figure {
+  const value = hasSimpleInterest(input) ? "None" : COMPOUNDING_LABELS[input.compounding];
+  return { label: "Compounding", value };
+}
+
+export function describeFd(input: FdInput, result: FdResult): SchemeDescription {
+  const term = formatTerm(input);
+  const provider = describeProvider(input.provider);
+  if (result.periodicPayout === null) {
+    return describeSingleDeposit(input, result, {
+      term,
+      inputs: [provider, describeCompounding(input)],
+    });
+  }
+  const frequency = input.provider === "POST_OFFICE" ? "Yearly" : PAYOUT_LABELS[input.payout];
+  return describeSingleDeposit(input, result, {
+    term,
+    inputs: [provider],
+    headlineLabel: `${frequency} payout`,
+  });
+}

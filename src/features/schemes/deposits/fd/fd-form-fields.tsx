@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+
+import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
+import { fdInputSchema } from "@/domain/schemes/deposits/fd";
+import { getFdRateKey } from "@/domain/schemes/deposits/rate-keys";
+import { Card, ListCard } from "@/shared/components/card";
+import { formatCount } from "@/shared/format/numbers";
+import { ChoiceField } from "@/shared/forms/choice-field";
+import { DateField } from "@/shared/forms/date-field";
+import { FoldedSection } from "@/shared/forms/folded-section";
+import { NumberField } from "@/shared/forms/number-field";
+import { ToggleField } from "@/shared/forms/toggle-field";
+
+import { PrincipalField, ProviderField } from "../components/deposit-fields";
+import { SyncedRateField } from "../components/synced-rate-field";
+import { COMPOUNDING_LABELS, PAYOUT_LABELS } from "./describe-fd";
+
+const { bank, postOffice, taxSaverYears } = DEPOSIT_RULES.fd;
+
+const YEARS_SLIDER = { min: 0, max: bank.maxYears, step: 1 };
+const OPTION_FIELD_NAMES = ["payout", "compounding", "isTaxSaver"];
+const TIME_DEPOSIT_OPTIONS = postOffice.tenureYears.map((value) => ({
+  value,
+  label: formatCount(value, "year"),
+}));
+const PAYOUT_OPTIONS = fdInputSchema.shape.payout.options.map((value) => ({
+  value,
+  label: PAYOUT_LABELS[value],
+}));
+const COMPOUNDING_OPTIONS = fdInputSchema.shape.compounding.options.map((value) => ({
+  value,
+  label: COMPOUNDING_LABELS[value],
+}));
+
+function BankTermFields(): ReactElement {
+  return (
+    <>
+      <NumberField name="tenureYears" label="Term" unit="years" slider={YEARS_SLIDER} />
+      <NumberField name="tenureMonths" label="Plus months" unit="months" placeholder="0" />
+      <NumberField name="tenureDays" label="Plus days" unit="days" placeholder="0" />
+    </>
+  );
+}
+
+function BankOptionsCard(): ReactElement {
+  const [payout, compounding, isTaxSaver] = useWatch({ name: OPTION_FIELD_NAMES });
+  const isCumulative = payout === "cumulative";
+  const summary = isCumulative ? `At maturity, compounded ${compounding}` : `Paid ${payout}`;
+  return (
+    <ListCard>
+      <FoldedSection
+        title="Payout and tax-saver"
+        summary={isTaxSaver ? `${summary} · Tax-saver` : summary}
+        icon="cash-clock"
+        tone="success"
+        fieldNames={OPTION_FIELD_NAMES}
+      >
+        <ChoiceField name="payout" label="Interest paid" options={PAYOUT_OPTIONS} />
+        {isCumulative && (
+          <ChoiceField
+            name="compounding"
+            label="Compounding"
+            options={COMPOUNDING_OPTIONS}
+            appearance="chips"
+          />
+        )}
+        <ToggleField
+          name="isTaxSaver"
+          label="Tax-saver FD"
+          hint={`Locked for ${taxSaverYears} years, and counts under 80C`}
+        />
+      </FoldedSection>
+    </ListCard>
+  );
+}
+
+export function FdFormFields(): ReactElement {
+  const [provider, timeDepositYears] = useWatch({ name: ["provider", "timeDepositYears"] });
+  const isBank = provider === "BANK";
+  return (
+    <>
+      <Card>
+        <ProviderField />
+        <PrincipalField />
+        <SyncedRateField type="FD" rateKey={getFdRateKey(provider, timeDepositYears)} />
+        {isBank ? (
+          <BankTermFields />
+        ) : (
+          <ChoiceField
+            name="timeDepositYears"
+            label="Term"
+            options={TIME_DEPOSIT_OPTIONS}
+            appearance="chips"
+          />
+        )}
+        <DateField name="startDate" label="Start date" />
+      </Card>
+      {isBank && <BankOptionsCard />}
+    </>
+  );
+}
