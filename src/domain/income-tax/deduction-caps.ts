@@ -4,13 +4,19 @@ import { isSeniorCitizen, type TaxInput } from "./tax-input";
 import type { RegimeRules, TaxRules } from "./tax-rule-types";
 
 /** Section 80D for self and family: the higher cap applies if an insured person is 60 or more. */
-export function getFamilyHealthCap(input: TaxInput, rules: TaxRules): number {
+export function getFamilyHealthCap(
+  input: Pick<TaxInput, "ageBand" | "isSpouseSenior">,
+  rules: TaxRules,
+): number {
   const caps = rules.deductionCaps;
   return isSeniorCitizen(input) || input.isSpouseSenior ? caps.d80DSenior : caps.d80D;
 }
 
 /** Section 80D for parents, which has a cap of its own. */
-export function getParentsHealthCap(input: TaxInput, rules: TaxRules): number {
+export function getParentsHealthCap(
+  input: Pick<TaxInput, "insuredParents">,
+  rules: TaxRules,
+): number {
   if (input.insuredParents === "NONE") {
     return 0;
   }

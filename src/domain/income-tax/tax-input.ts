@@ -135,6 +135,6 @@ export function createEmptyTaxInput(fy: FinancialYear, ageBand: AgeBand): TaxInp
   };
 }
 
-export function isSeniorCitizen(input: TaxInput): boolean {
+export function isSeniorCitizen(input: Pick<TaxInput, "ageBand">): boolean {
   return input.ageBand !== "<60";
 }

@@ -1,3 +1,52 @@
-export function TaxFormScreen(_props: { readonly salaryMonth?: string }): null {
-  return null;
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+
+import type { YearMonth } from "@/domain/calendar/dates";
+import { CalculatorFormScreen, useRouteProfile } from "@/features/accounts";
+import { ListCard } from "@/shared/components/card";
+import { Text } from "@/shared/components/text";
+import { AGE_BAND_LABELS } from "@/shared/format/age-band";
+
+import { AgeSection } from "../components/form/age-section";
+import { NewDeductionsSection } from "../components/form/new-deductions-section";
+import { OldDeductionsSection } from "../components/form/old-deductions-section";
+import { OtherIncomeSection } from "../components/form/other-income-section";
+import { SalaryCard } from "../components/form/salary-card";
+import { TaxPaidSection } from "../components/form/tax-paid-section";
+import { TaxYearField } from "../components/form/tax-year-field";
+import { useTaxForm, useTaxFormSchema } from "../hooks/use-tax-form";
+
+interface TaxFormScreenProps {
+  /** The month whose salary field opens focused. */
+  readonly salaryMonth?: YearMonth;
+}
+
+export function TaxFormScreen({ salaryMonth }: TaxFormScreenProps): ReactElement {
+  const profile = useRouteProfile();
+  const schema = useTaxFormSchema();
+  const form = useTaxForm(schema);
+  const ageBand = useWatch({ control: form.control, name: "ageBand" });
+
+  return (
+    <CalculatorFormScreen
+      type="INCOME_TAX"
+      form={form}
+      schema={schema}
+      subtitle={`${profile.name} · ${AGE_BAND_LABELS[ageBand]}`}
+      guardsNewDraft
+    >
+      <TaxYearField />
+      <SalaryCard focusedMonth={salaryMonth} />
+      <ListCard>
+        <OtherIncomeSection />
+        <OldDeductionsSection />
+        <NewDeductionsSection />
+        <TaxPaidSection />
+        <AgeSection />
+      </ListCard>
+      <Text variant="caption" color="$textMuted" textAlign="center">
+        For residents of India without business income.
+      </Text>
+    </CalculatorFormScreen>
+  );
 }
