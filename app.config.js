@@ -5,6 +5,7 @@ const { z } = require("zod");
 const { description, version } = require("./package.json");
 const { BLOCKED_PERMISSIONS, USED_PERMISSIONS } = require("./plugins/android-permissions");
 const { withMailtoQuery } = require("./plugins/with-mailto-query");
+const { withStorageSize } = require("./plugins/with-storage-size");
 const { withoutPushEntitlement } = require("./plugins/without-push-entitlement");
 
 const APPLICATION_ID = "app.lakhwise";
@@ -91,4 +92,4 @@ const config = {
 
 // Local plugins are applied as functions, because a relative path in `plugins` resolves against the
 // project root, which differs when dev/ extends this config.
-module.exports = withMailtoQuery(withoutPushEntitlement(config));
+module.exports = withStorageSize(withMailtoQuery(withoutPushEntitlement(config)));

@@ -43,7 +43,7 @@ export interface SchemeDefinition<Type extends SchemeType, Values, Result> {
   readonly formatValues: (input: InputByType[Type], today: IsoDate) => Values;
   readonly calculate: (input: InputByType[Type]) => Result;
   readonly describeResult: (input: InputByType[Type], result: Result) => SchemeDescription;
-  readonly FormFields: ComponentType;
+  readonly FormFields: ComponentType<Pick<DefaultsContext, "yearlyAmount">>;
   /** Everything between the hero and the disclaimer. */
   readonly ResultSections: ComponentType<SchemeResultProps<InputByType[Type], Result>>;
 }

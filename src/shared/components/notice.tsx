@@ -9,6 +9,7 @@ import { Text } from "./text";
 
 export interface Action {
   readonly label: string;
+  readonly accessibleLabel?: string;
   readonly onPress: () => void;
 }
 

@@ -28,7 +28,7 @@ function ToastRow({ toast }: { readonly toast: Toast }): ReactElement {
       </Text>
       {action && (
         <LinkButton
-          label={action.label}
+          {...action}
           color="onHeroAccent"
           onPress={() => {
             dismissToast(id);

@@ -1,22 +1,24 @@
 import { useRef, useState } from "react";
 
-export interface ExclusiveAction {
+export interface ExclusiveAction<Args extends unknown[] = []> {
   readonly isRunning: boolean;
-  readonly runAction: () => void;
+  readonly runAction: (...args: Args) => void;
 }
 
 /** Ignores calls while `action` is running. The ref catches a second tap before the re-render. */
-export function useExclusiveAction(action: () => Promise<unknown>): ExclusiveAction {
+export function useExclusiveAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): ExclusiveAction<Args> {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  function runAction(): void {
+  function runAction(...args: Args): void {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
     setIsRunning(true);
-    void action().finally(() => {
+    void action(...args).finally(() => {
       isRunningRef.current = false;
       setIsRunning(false);
     });

@@ -12,6 +12,8 @@ import { PickerRow } from "./picker-row";
 interface DateFieldProps extends FieldProps {
   readonly minimumDate?: IsoDate;
   readonly maximumDate?: IsoDate;
+  /** Called after the form value changes. */
+  readonly onChange?: (date: IsoDate) => void;
 }
 
 /** The form value is an `IsoDate`. */
@@ -21,6 +23,7 @@ export function DateField({
   hint,
   minimumDate = EARLIEST_DATE,
   maximumDate = LATEST_DATE,
+  onChange,
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useDatePicker();
   const { field, fieldState } = useController({ name });
@@ -29,6 +32,7 @@ export function DateField({
   function handleSelect(date: IsoDate): void {
     setIsOpen(false);
     field.onChange(date);
+    onChange?.(date);
   }
 
   return (

@@ -71,10 +71,9 @@ export function createRateSchema(range: Partial<Range> = {}): FieldSchema<number
 }
 
 /** Blank parses to 0. */
-export const rateOrZeroSchema: FieldSchema<number> = createNullableSchema(
-  parseRate,
-  buildRateRange({}),
-).transform((rate) => rate ?? 0);
+export function createRateOrZeroSchema(range: Partial<Range>): FieldSchema<number> {
+  return createNullableSchema(parseRate, buildRateRange(range)).transform((rate) => rate ?? 0);
+}
 
 interface IntegerRange extends Omit<Range, "message"> {
   /** Plural: "months". */
@@ -95,3 +94,5 @@ export function createIntegerSchema({
     ? createNullableSchema(parse, range).transform((count) => count ?? 0)
     : createRequiredSchema(parse, range);
 }
+
+export const rateOrZeroSchema = createRateOrZeroSchema({});

@@ -24,7 +24,11 @@ export interface NumberFieldProps extends FieldProps {
   /** Draws a dashed outline while blank, to show that `placeholder` is used as the value. */
   readonly isProjected?: boolean;
   readonly autoFocus?: boolean;
+  /** Shows the value in words only while focused, for a long column of fields. */
+  readonly isCompact?: boolean;
   readonly onFocus?: () => void;
+  /** Called after the user types or pastes, but not when blur regroups the digits. */
+  readonly onEdit?: () => void;
 }
 
 interface NumberInputProps extends NumberFieldProps {
@@ -44,6 +48,16 @@ function getBoxStatus(
     return "focused";
   }
   return isProjected && text === "" ? "projected" : "idle";
+}
+
+function getValueInWords(
+  { unit, isCompact }: NumberInputProps,
+  value: number | null,
+  isFocused: boolean,
+): string | undefined {
+  return value === null || (isCompact && !isFocused)
+    ? undefined
+    : NUMBER_FORMATS[unit].formatWords?.(value);
 }
 
 function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScale: number): number {
@@ -70,7 +84,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
     onFocus,
     onChangeText,
   } = props;
-  const { prefix, suffix, inputMode, parseText, formatText, formatWords } = NUMBER_FORMATS[unit];
+  const { prefix, suffix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
   const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(name, label);
   const { fontScale } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
@@ -90,7 +104,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
         label={label}
         hint={hint}
         error={error}
-        valueInWords={value === null ? undefined : formatWords?.(value)}
+        valueInWords={getValueInWords(props, value, isFocused)}
       >
         <Pressable
           accessible={false}
@@ -112,7 +126,10 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
               value={text}
               placeholder={placeholder}
               autoFocus={autoFocus}
-              onChangeText={onChangeText}
+              onChangeText={(nextText) => {
+                onChangeText(nextText);
+                props.onEdit?.();
+              }}
               onFocus={() => {
                 setIsFocused(true);
                 handleFocus();

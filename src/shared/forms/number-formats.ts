@@ -3,7 +3,7 @@ import { formatAmountInWords, formatAmountText } from "@/shared/format/numbers";
 
 import { parseAmount, parseInteger, parseRate, type ParsedNumber } from "./parse-number";
 
-export type NumberUnit = "rupees" | "percent" | "years" | "months" | "days";
+export type NumberUnit = "rupees" | "percent" | "years" | "months" | "days" | "month number";
 
 interface NumberFormat {
   readonly prefix?: string;
@@ -38,4 +38,5 @@ export const NUMBER_FORMATS: Record<NumberUnit, NumberFormat> = {
     formatWords: (monthCount) => (monthCount >= 12 ? formatDuration(monthCount) : undefined),
   },
   days: createIntegerFormat("days"),
+  "month number": { ...createIntegerFormat("months"), prefix: "No.", suffix: undefined },
 };

@@ -21,7 +21,7 @@ interface FormScrolling {
 }
 
 /** The scroll offset nearest to `viewport.top` at which `field` is visible. */
-export function calculateScrollOffset(field: Span, viewport: Span): number {
+function calculateScrollOffset(field: Span, viewport: Span): number {
   const minOffset = field.top + field.height + FIELD_MARGIN - viewport.height;
   const maxOffset = field.top - FIELD_MARGIN;
   return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.top)));

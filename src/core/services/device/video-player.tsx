@@ -46,6 +46,7 @@ export function VideoPlayer({ source, onReady, onError }: VideoPlayerProps): Rea
 
   return (
     <WebView
+      nestedScrollEnabled={!isEmbed}
       source={buildWebViewSource(source)}
       style={styles.webView}
       originWhitelist={ALL_ORIGINS}

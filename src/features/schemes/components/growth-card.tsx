@@ -45,7 +45,7 @@ export function GrowthCard({ ledger, terms, isByFinancialYear }: GrowthCardProps
       years={years.map((year, index) => ({
         label: year.label,
         barValues: barValues[index],
-        amounts: [year.contribution, year.interest, year.closingBalance],
+        amounts: [...barValues[index], year.closingBalance],
       }))}
     />
   );

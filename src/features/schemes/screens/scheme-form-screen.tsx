@@ -32,7 +32,7 @@ export function SchemeFormScreen<Type extends SchemeType, Values extends FieldVa
 
   return (
     <CalculatorFormScreen type={type} form={form} schema={formSchema}>
-      <FormFields />
+      <FormFields yearlyAmount={yearlyAmount} />
     </CalculatorFormScreen>
   );
 }
