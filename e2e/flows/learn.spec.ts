@@ -1,0 +1,33 @@
+import { expect } from "@playwright/test";
+
+import { test } from "../support/fixtures";
+
+async function openLearnOffline(app) {
+  await app.openApp();
+  await app.openTab("Learn");
+  await app.page.context().setOffline(true);
+}
+
+test("acceptance 11: offline, Learn shows its notice and a calculator still works", async ({
+  app,
+}) => {
+  await openLearnOffline(app);
+  await expect(app.getText("Videos need internet")).toBeVisible();
+
+  await app.pressButton(/^NSC/);
+  await app.pressButton("Open the calculator");
+  await app.pressButton("Calculate");
+
+  await expect(app.getControl("button", "Save as account")).toBeVisible();
+  await expect(app.getText("₹1,44,903").first()).toBeVisible();
+});
+
+test("a guide offers its video again when the connection returns", async ({ app, context }) => {
+  await openLearnOffline(app);
+  await app.pressButton(/^PPF/);
+  await expect(app.getText("Videos need internet")).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(app.getControl("button", /^Play the video/)).toBeVisible();
+});
