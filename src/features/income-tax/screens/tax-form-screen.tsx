@@ -7,6 +7,7 @@ import { ListCard } from "@/shared/components/card";
 import { Text } from "@/shared/components/text";
 import { AGE_BAND_LABELS } from "@/shared/format/age-band";
 
+import { AccountOfferRow } from "../components/form/account-offer-row";
 import { AgeSection } from "../components/form/age-section";
 import { NewDeductionsSection } from "../components/form/new-deductions-section";
 import { OldDeductionsSection } from "../components/form/old-deductions-section";
@@ -36,6 +37,7 @@ export function TaxFormScreen({ salaryMonth }: TaxFormScreenProps): ReactElement
       guardsNewDraft
     >
       <TaxYearField />
+      <AccountOfferRow />
       <SalaryCard focusedMonth={salaryMonth} />
       <ListCard>
         <OtherIncomeSection />
