@@ -149,3 +149,9 @@ describe("iOS", () => {
     expect(existsSync(getOutputPath(`ios/Lakhwise/Images.xcassets/${imagePath}`))).toBe(true);
   });
 });
+
+it("raises the AsyncStorage size limit in gradle.properties", () => {
+  const properties = readFileSync(getOutputPath("android/gradle.properties"), "utf8");
+
+  expect(properties).toContain("AsyncStorage_db_size_in_MB=64");
+});

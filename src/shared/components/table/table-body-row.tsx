@@ -75,7 +75,7 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
   const [nameTitle, ...valueTitles] = layout.columns;
   const [name] = row.cells;
   // Without a header row, a bare "3" or "2026-27" needs its column title.
-  const title = /^\d/.test(name) ? `${nameTitle} ${name}` : name;
+  const title = /^[\d-]+$/.test(name) ? `${nameTitle} ${name}` : name;
   return (
     <Column gap="$1" paddingVertical={10} borderTopWidth={1} borderColor="$border">
       <SpreadRow>
