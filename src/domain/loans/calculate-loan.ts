@@ -26,6 +26,8 @@ export interface LoanResult {
   /** Principal and interest, prepayments included. */
   readonly totalPaid: number;
   readonly totalMonths: number;
+  /** The total interest without any prepayment or rate change. */
+  readonly originalInterest: number;
   readonly originalEndMonth: YearMonth;
   readonly revisedEndMonth: YearMonth;
   /** `null` without prepayments, or if a `KEEP_EMI` rate change is impossible without them. */
@@ -82,6 +84,7 @@ export function calculateLoan(input: LoanInput): LoanOutcome {
       totalInterest,
       totalPaid: input.principal + totalInterest,
       totalMonths,
+      originalInterest: calculateTotalInterest(states[0]),
       originalEndMonth: getEmiMonth(input.startMonth, input.tenureMonths),
       revisedEndMonth: getEmiMonth(input.startMonth, totalMonths),
       prepaymentSavings: calculatePrepaymentSavings(input, totalInterest, totalMonths),

@@ -7,7 +7,7 @@ export const PREPAYMENT_MODES = ["REDUCE_EMI", "REDUCE_TENURE"] as const;
 /** The month of the first EMI is 1. */
 const monthNumberSchema = z.int().positive();
 
-const prepaymentSchema = z.object({
+export const prepaymentSchema = z.object({
   /** A recurring prepayment starts in this month and repeats until the loan ends. */
   month: monthNumberSchema,
   amount: z.number(),
@@ -15,7 +15,7 @@ const prepaymentSchema = z.object({
   frequency: z.enum(["ONE_TIME", "MONTHLY", "QUARTERLY", "YEARLY"]),
 });
 
-const rateChangeSchema = z.object({
+export const rateChangeSchema = z.object({
   /** The last month at the old rate. */
   month: monthNumberSchema,
   rate: z.number(),

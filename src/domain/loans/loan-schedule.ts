@@ -20,6 +20,11 @@ export function getEmiMonth(startMonth: YearMonth, month: number): YearMonth {
   return buildYearMonth(getMonthIndex(startMonth) + month - 1);
 }
 
+/** The inverse of `getEmiMonth`. Below 1 for a `calendarMonth` before `startMonth`. */
+export function getEmiNumber(startMonth: YearMonth, calendarMonth: YearMonth): number {
+  return getMonthIndex(calendarMonth) - getMonthIndex(startMonth) + 1;
+}
+
 /** Fills in the months between consecutive `states`, and from the last state to the loan's end. */
 export function buildSchedule(states: readonly LoanState[]): ScheduleRow[] {
   const rows: ScheduleRow[] = [];

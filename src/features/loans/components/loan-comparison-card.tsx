@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { Card } from "@/shared/components/card";
+import { Table } from "@/shared/components/table/table";
+import { formatMonth } from "@/shared/format/dates";
+import { formatCount, formatRupees } from "@/shared/format/numbers";
+
+import type { LoanResultProps } from "./loan-result-props";
+
+const COLUMNS = ["Loan", "Original", "Revised"];
+
+/** The loan as it was taken beside the loan after its events. Renders nothing without events. */
+export function LoanComparisonCard({ input, result }: LoanResultProps): ReactElement | null {
+  if (input.prepayments.length === 0 && input.rateChanges.length === 0) {
+    return null;
+  }
+  const endMonths = [result.originalEndMonth, result.revisedEndMonth];
+  const monthCounts = [input.tenureMonths, result.totalMonths];
+  const interestTotals = [result.originalInterest, result.totalInterest];
+  return (
+    <Card title="What changes">
+      <Table
+        columns={COLUMNS}
+        rows={[
+          { cells: ["End date", ...endMonths.map(formatMonth)] },
+          { cells: ["Tenure", ...monthCounts.map((count) => formatCount(count, "month"))] },
+          { cells: ["Interest", ...interestTotals.map(formatRupees)] },
+        ]}
+      />
+    </Card>
+  );
+}
