@@ -5,6 +5,7 @@ export const Text = styled(TamaguiText, {
   fontFamily: "$regular",
   fontSize: "$body",
   lineHeight: "$body",
+  textAlign: "left",
 
   variants: {
     variant: {

@@ -11,6 +11,7 @@ const SOURCE_LABELS: Record<PresetRate["source"], string> = {
 
 /** "Official 7.1% as of 1 Oct 2026, may have changed" */
 export function describePresetRate({ rate, source, asOf, mayHaveChanged }: PresetRate): string {
-  const description = `${SOURCE_LABELS[source]} ${formatPercent(rate)} as of ${formatDate(asOf)}`;
+  const unbreakableDate = formatDate(asOf).replaceAll(" ", "\u00A0");
+  const description = `${SOURCE_LABELS[source]} ${formatPercent(rate)} as of ${unbreakableDate}`;
   return mayHaveChanged ? `${description}, may have changed` : description;
 }

@@ -84,9 +84,9 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
         </Text>
         {chevron}
       </SpreadRow>
-      <Row flexWrap="wrap" justifyContent="space-between" columnGap="$2" rowGap="$1">
+      <Row flexWrap="wrap" rowGap="$1">
         {valueTitles.map((valueTitle, valueIndex) => (
-          <Column key={valueTitle} minWidth="31%" maxWidth="100%">
+          <Column key={valueTitle} width={layout.stackedCellWidth}>
             <Text
               variant="caption"
               color={valueIndex + 1 === layout.highlightedColumnIndex ? "$success" : "$textMuted"}
@@ -104,7 +104,7 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
 export function TableBodyRow(props: TableBodyRowProps): ReactElement {
   const { row, layout } = props;
   const [isExpanded, setIsExpanded] = useState(false);
-  const RowContent = layout.columnWidths ? GridRow : StackedRow;
+  const RowContent = layout.stackedCellWidth === null ? GridRow : StackedRow;
 
   if (!row.getDetailRows) {
     return <RowContent {...props} />;

@@ -15,10 +15,10 @@ interface TableCellProps {
 
 export function TableCell({ layout, columnIndex, style, children }: TableCellProps): ReactElement {
   const colors = useColors();
-  const { columnWidths, highlightedColumnIndex } = layout;
+  const { minColumnWidths, highlightedColumnIndex } = layout;
   const cellStyle: ViewStyle = {
     flexGrow: 1,
-    flexBasis: columnWidths?.[columnIndex],
+    flexBasis: minColumnWidths[columnIndex],
     flexDirection: "row",
     alignItems: "center",
     justifyContent: columnIndex === 0 ? "flex-start" : "flex-end",

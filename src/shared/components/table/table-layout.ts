@@ -12,8 +12,9 @@ export interface TableRow {
 
 export interface TableLayout {
   readonly columns: readonly string[];
-  /** Minimum widths. `null` when the columns do not fit side by side, so each row stacks. */
-  readonly columnWidths: readonly number[] | null;
+  readonly minColumnWidths: readonly number[];
+  /** The width of each value when the columns do not fit side by side; otherwise `null`. */
+  readonly stackedCellWidth: number | null;
   readonly highlightedColumnIndex?: number;
 }
 
@@ -22,7 +23,7 @@ const CELL_GAP = SPACE[1];
 /** A longer row name wraps. */
 const MAX_ROW_NAME_WIDTH_EM = 5.5;
 
-export function measureColumns(
+function measureColumns(
   columns: readonly string[],
   rows: readonly TableRow[],
   fontScale: number,
@@ -40,4 +41,28 @@ export function measureColumns(
       ...cellWidths,
     );
   });
+}
+
+interface TableContent extends Pick<TableLayout, "columns" | "highlightedColumnIndex"> {
+  readonly rows: readonly TableRow[];
+}
+
+export function calculateTableLayout(
+  { columns, rows, highlightedColumnIndex }: TableContent,
+  availableWidth: number,
+  fontScale: number,
+): TableLayout {
+  const cellPadding = highlightedColumnIndex === undefined ? 0 : SPACE[2];
+  const minColumnWidths = measureColumns(columns, rows, fontScale).map(
+    (width) => width + cellPadding,
+  );
+  const totalWidth = minColumnWidths.reduce((total, width) => total + width, 0);
+  const valueWidths = minColumnWidths.slice(1);
+  const valuesPerLine = Math.min(
+    valueWidths.length,
+    Math.floor(availableWidth / Math.max(...valueWidths)),
+  );
+  const stackedCellWidth =
+    totalWidth > availableWidth ? Math.floor(availableWidth / Math.max(1, valuesPerLine)) : null;
+  return { columns, minColumnWidths, stackedCellWidth, highlightedColumnIndex };
 }

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from "react";
 
-import { SPACE } from "@/shared/theme/metrics";
 import { useLayout } from "@/shared/theme/use-layout";
 
 import { LinkButton } from "../link-button";
 import { Column, Row } from "../stack";
 import { TableBodyRow } from "./table-body-row";
 import { TableHeader } from "./table-header";
-import { measureColumns, type TableLayout, type TableRow } from "./table-layout";
+import { calculateTableLayout, type TableRow } from "./table-layout";
 
 const PREVIEW_ROW_COUNT = 3;
 /** A table of up to this many rows is never folded. */
@@ -37,20 +36,15 @@ export function Table({
   const visibleRows =
     canFold && !isUnfolded ? rows.slice(startIndex, startIndex + PREVIEW_ROW_COUNT) : rows;
 
-  const cellPadding = highlightedColumnIndex === undefined ? 0 : SPACE[2];
-  const widths = measureColumns(columns, visibleRows, fontScale).map(
-    (width) => width + cellPadding,
+  const layout = calculateTableLayout(
+    { columns, rows: visibleRows, highlightedColumnIndex },
+    cardContentWidth,
+    fontScale,
   );
-  const totalWidth = widths.reduce((total, width) => total + width, 0);
-  const layout: TableLayout = {
-    columns,
-    columnWidths: totalWidth <= cardContentWidth ? widths : null,
-    highlightedColumnIndex,
-  };
 
   return (
     <Column>
-      {layout.columnWidths && <TableHeader layout={layout} />}
+      {layout.stackedCellWidth === null && <TableHeader layout={layout} />}
       {visibleRows.map((row, index) => (
         <TableBodyRow
           key={row.cells[0]}
