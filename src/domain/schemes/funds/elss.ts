@@ -45,7 +45,7 @@ export interface ElssResult extends SchemeResult {
   readonly valueAfterTax: number;
 }
 
-function getNearestTaxRules(date: IsoDate): TaxRules {
+export function getNearestTaxRules(date: IsoDate): TaxRules {
   return getTaxRules(getDefaultTaxYear(date).fy);
 }
 

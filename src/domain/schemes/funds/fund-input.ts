@@ -17,6 +17,8 @@ export const fundInputSchema = z.object({
   passbookBalance: passbookBalanceSchema.nullable(),
 });
 
+export type FundInput = z.infer<typeof fundInputSchema>;
+
 /** The fields that SIP and lump sum share. */
 export const goalFundInputSchema = fundInputSchema.extend({
   /** "I have a goal": the final value for which the investment is solved. */

@@ -6,6 +6,7 @@ import {
   getCalendarMonth,
   getMonthIndex,
   isoDateSchema,
+  MONTHS_PER_QUARTER,
   MONTHS_PER_YEAR,
 } from "@/domain/calendar/dates";
 import type { Ledger, LedgerEntry } from "@/domain/ledger/ledger";
@@ -13,8 +14,6 @@ import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-re
 
 import insuranceRules from "./insurance-rules.json";
 import { buildPaymentLedger } from "./payment-ledger";
-
-const MONTHS_PER_QUARTER = 3;
 
 export const policyInputSchema = z.object({
   /** The enrolment date. */

@@ -13,7 +13,7 @@ import {
   MONTHS_PER_YEAR,
   type IsoDate,
 } from "@/domain/calendar/dates";
-import type { Ledger, LedgerEntry } from "@/domain/ledger/ledger";
+import { getBalanceOn, type Ledger, type LedgerEntry } from "@/domain/ledger/ledger";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import gratuityRules from "./gratuity-rules.json";
@@ -54,6 +54,13 @@ export interface GratuityResult extends SchemeResult {
   /** The formula's amount, before the eligibility test and the cap. */
   readonly formulaAmount: number;
   readonly isCapped: boolean;
+}
+
+/** The gratuity at the end of one year of service, at the last wage. */
+interface ServiceYear {
+  /** The formula's amount within the cap, before the eligibility test. */
+  readonly accruedAmount: number;
+  readonly payableAmount: number;
 }
 
 const { socialSecurityCode } = GRATUITY_RULES;
@@ -137,6 +144,21 @@ export function buildGratuityLedger(input: GratuityInput): Ledger {
     previousBalance = balance;
   }
   return { openingDate: input.startDate, openingBalance: 0, entries };
+}
+
+/** One item for each year of service. The last may be a part-year. */
+export function listServiceYears(input: GratuityInput, result: GratuityResult): ServiceYear[] {
+  const { startDate, leavingDate } = input;
+  const yearCount = Math.floor(countMonthsBetween(startDate, leavingDate) / MONTHS_PER_YEAR) + 1;
+  return Array.from({ length: yearCount }, (_, yearIndex) => {
+    const countedYears = Math.min(yearIndex + 1, result.countedYears);
+    const formulaAmount = calculateFormulaAmount(result.countedWage, countedYears);
+    const yearEnd = addDays(addYears(startDate, yearIndex + 1), -1);
+    return {
+      accruedAmount: Math.min(formulaAmount, GRATUITY_RULES.maxAmount),
+      payableAmount: getBalanceOn(result.ledger, yearEnd),
+    };
+  });
 }
 
 export function calculateGratuity(input: GratuityInput): GratuityResult {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { MONTHS_PER_YEAR } from "@/domain/calendar/dates";
+import { countMonthsBetween, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import { getFinancialYear, getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { fundInputSchema } from "@/domain/schemes/funds/fund-input";
 import { buildFundLedger, getNominalMonthlyRate } from "@/domain/schemes/funds/fund-ledger";
@@ -9,6 +10,10 @@ import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-re
 import npsRules from "./nps-rules.json";
 
 export const NPS_RULES = npsRules;
+
+export const MIN_NPS_MONTHLY_CONTRIBUTION = Math.ceil(
+  NPS_RULES.minYearlyContribution / MONTHS_PER_YEAR,
+);
 
 export const npsInputSchema = fundInputSchema.omit({ years: true }).extend({
   /** As of `startDate`, the date of joining. */
@@ -59,6 +64,13 @@ function getMinAnnuityPercent(input: NpsInput, corpus: number): number {
     return sectorPercent;
   }
   return Math.min(sectorPercent, ((corpus - normalExit.smallCorpusLumpSum) * 100) / corpus);
+}
+
+/** The smallest valid monthly contribution that totals `amount` from `startDate` to 31 March. */
+export function solveContributionByYearEnd(amount: number, startDate: IsoDate): number {
+  const yearEnd = getFinancialYearEnd(getFinancialYear(startDate));
+  const contributionCount = countMonthsBetween(startDate, yearEnd) + 1;
+  return Math.max(MIN_NPS_MONTHLY_CONTRIBUTION, Math.ceil(amount / contributionCount));
 }
 
 export function buildNpsLedger(input: NpsInput): Ledger {
