@@ -113,35 +113,35 @@ export function calculateYearEmployeeEpf(input: EpfInput, fy: FinancialYear): nu
   );
 }
 
-/** The schedule before `passbook`. It covers all of `fy` if the account predates `startDate`. */
-function buildPastSavingsSchedule(
+/** `input`, started on the first day of `fy` if the account predates a later `startDate`. */
+function backdateSavings(
   input: SavingsInput,
   passbook: PassbookBalance,
   fy: FinancialYear,
-): Ledger {
+): SavingsInput {
   const schedule = buildSavingsLedger({ ...input, passbookBalance: null });
   const yearStart = getFinancialYearStart(fy);
   if (input.startDate <= yearStart || !predatesStartDate(input.startDate, passbook, schedule)) {
-    return schedule;
+    return input;
   }
-  return buildSavingsLedger({
+  return {
     ...input,
     startDate: yearStart,
     initialDeposit: passbook.amount,
     tenureMonths: input.tenureMonths + getMonthIndex(input.startDate) - getMonthIndex(yearStart),
-    passbookBalance: null,
-  });
+  };
 }
 
 /** The interest credited in `fy`. Before a passbook balance, the schedule is scaled to reach it. */
 export function calculateYearSavingsInterest(input: SavingsInput, fy: FinancialYear): number {
-  const { interest } = sumYearEntries(buildSavingsLedger(input), fy);
   const passbook = input.passbookBalance;
   if (passbook === null) {
-    return interest;
+    return sumYearEntries(buildSavingsLedger(input), fy).interest;
   }
-  const schedule = buildPastSavingsSchedule(input, passbook, fy);
+  const backdatedInput = backdateSavings(input, passbook, fy);
+  const schedule = buildSavingsLedger({ ...backdatedInput, passbookBalance: null });
   const scheduledBalance = getBalanceOn(schedule, passbook.date);
   const scale = scheduledBalance > 0 ? passbook.amount / scheduledBalance : 0;
-  return interest + scale * sumYearEntries(schedule, fy, passbook.date).interest;
+  const earlierInterest = scale * sumYearEntries(schedule, fy, passbook.date).interest;
+  return earlierInterest + sumYearEntries(buildSavingsLedger(backdatedInput), fy).interest;
 }

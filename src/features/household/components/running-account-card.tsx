@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+
+import { useToday } from "@/core/services/use-today";
+import { calculateTermProgress, type AccountSnapshot } from "@/domain/household/account-snapshot";
+import type { LedgerAccount } from "@/domain/household/holdings";
+import { MaturityReminderToggle } from "@/features/deadlines";
+import { Badge } from "@/shared/components/badge";
+import { Card } from "@/shared/components/card";
+import { FittedText } from "@/shared/components/fitted-text";
+import { ProgressBar } from "@/shared/components/progress-bar";
+import { Column, SpreadRow } from "@/shared/components/stack";
+import { Text } from "@/shared/components/text";
+import { formatMonth } from "@/shared/format/dates";
+import { formatPercent, formatRupees } from "@/shared/format/numbers";
+import { useLayout } from "@/shared/theme/use-layout";
+
+import { NextEventRow } from "./next-event-row";
+import { ACCOUNT_TERMS } from "../account-terms";
+import { formatTimeLeft } from "../event-wording";
+
+interface RunningAccountCardProps {
+  readonly account: LedgerAccount;
+  readonly snapshot: AccountSnapshot;
+}
+
+export function RunningAccountCard({ account, snapshot }: RunningAccountCardProps): ReactElement {
+  const today = useToday();
+  const { cardContentWidth } = useLayout();
+  const terms = ACCOUNT_TERMS[account.type];
+  const progress = calculateTermProgress(snapshot, today);
+  return (
+    <Card
+      title="Today"
+      trailing={<Badge label={`${formatPercent(Math.floor(progress * 100))} of the term`} />}
+    >
+      <Column gap="$half">
+        <Text variant="small" color="$textMuted">
+          {terms.balance}
+        </Text>
+        <FittedText size="title" maxWidth={cardContentWidth}>
+          {formatRupees(snapshot.balance)}
+        </FittedText>
+        {terms.balanceNote !== undefined && (
+          <Text variant="caption" color="$textMuted">
+            {terms.balanceNote}
+          </Text>
+        )}
+      </Column>
+      <Column gap="$2">
+        <ProgressBar label="Progress through the term" fraction={progress} />
+        <SpreadRow>
+          <Text variant="caption" color="$textMuted">
+            Since {formatMonth(snapshot.startDate)}
+          </Text>
+          <Text variant="caption" color="$textMuted">
+            {formatTimeLeft(snapshot.endDate, today)}
+          </Text>
+        </SpreadRow>
+      </Column>
+      <NextEventRow type={account.type} event={snapshot.nextEvent} />
+      <MaturityReminderToggle account={account} />
+    </Card>
+  );
+}
