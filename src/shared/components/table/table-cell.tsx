@@ -6,6 +6,9 @@ import { useColors } from "@/shared/theme/use-colors";
 
 import type { TableLayout } from "./table-layout";
 
+/** A comparison has long row names, which take most of the free width. */
+const NAME_COLUMN_GROWTH = 4;
+
 interface TableCellProps {
   readonly layout: TableLayout;
   readonly columnIndex: number;
@@ -17,7 +20,7 @@ export function TableCell({ layout, columnIndex, style, children }: TableCellPro
   const colors = useColors();
   const { minColumnWidths, highlightedColumnIndex } = layout;
   const cellStyle: ViewStyle = {
-    flexGrow: 1,
+    flexGrow: columnIndex === 0 && highlightedColumnIndex !== undefined ? NAME_COLUMN_GROWTH : 1,
     flexBasis: minColumnWidths[columnIndex],
     flexDirection: "row",
     alignItems: "center",
