@@ -1,4 +1,9 @@
-import { buildGratuityLedger, calculateGratuity, gratuityInputSchema } from "./gratuity";
+import {
+  buildGratuityLedger,
+  calculateGratuity,
+  gratuityInputSchema,
+  listServiceYears,
+} from "./gratuity";
 
 // A wage of 26,000 earns 15,000 for each counted year.
 const INPUT = gratuityInputSchema.parse({
@@ -77,5 +82,26 @@ describe("buildGratuityLedger", () => {
       ["2026-10-01", 1_05_000],
       ["2027-03-31", 1_05_000],
     ]);
+  });
+});
+
+describe("listServiceYears", () => {
+  function listYears(leavingDate) {
+    const input = { ...INPUT, leavingDate };
+    return listServiceYears(input, calculateGratuity(input));
+  }
+
+  it("makes the accrued amount payable from year 5", () => {
+    expect(listYears("2025-03-31").slice(3)).toEqual([
+      { accruedAmount: 60_000, payableAmount: 0 },
+      { accruedAmount: 75_000, payableAmount: 75_000 },
+    ]);
+  });
+
+  it.each([
+    ["2026-09-30", 90_000],
+    ["2026-10-01", 1_05_000],
+  ])("ends a part-year at the gratuity payable: leavingDate=%s", (leavingDate, expected) => {
+    expect(listYears(leavingDate)[6]).toEqual({ accruedAmount: expected, payableAmount: expected });
   });
 });

@@ -1,4 +1,4 @@
-import { calculateNps, npsInputSchema } from "./nps";
+import { calculateNps, npsInputSchema, solveContributionByYearEnd } from "./nps";
 
 const INPUT = npsInputSchema.parse({
   startDate: "2027-01-09",
@@ -69,5 +69,15 @@ describe("calculateNps", () => {
 
   it("taxes the lump sum above 60% of the corpus", () => {
     expect(calculateExit(20_00_000).taxableLumpSum).toBe(4_00_000);
+  });
+});
+
+describe("solveContributionByYearEnd", () => {
+  it.each([
+    ["2026-04-01", 4_167],
+    ["2027-01-31", 16_667],
+    ["2027-03-31", 50_000],
+  ])("spreads 50,000 from startDate=%s", (startDate, expected) => {
+    expect(solveContributionByYearEnd(50_000, startDate)).toBe(expected);
   });
 });

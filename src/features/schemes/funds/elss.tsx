@@ -3,7 +3,6 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { getTaxRules, TAX_YEARS } from "@/domain/income-tax/tax-rules";
-import { MAX_AMOUNT } from "@/domain/limits";
 import {
   calculateElss,
   getNearestTaxRules,
@@ -12,18 +11,9 @@ import {
 } from "@/domain/schemes/funds/elss";
 import { FUND_RULES } from "@/domain/schemes/funds/fund-input";
 import { Card } from "@/shared/components/card";
-import {
-  formatAmountText,
-  formatPercent,
-  formatRupees,
-  formatRupeesBriefly,
-} from "@/shared/format/numbers";
+import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
-import {
-  amountOrZeroSchema,
-  createAmountSchema,
-  createIntegerSchema,
-} from "@/shared/forms/field-schemas";
+import { amountOrZeroSchema, createIntegerSchema } from "@/shared/forms/field-schemas";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 
@@ -52,10 +42,10 @@ const TAX_FIELD_NAMES = ["slabRate", "other80C"];
 const elssFormSchema = z
   .object({
     frequency: z.enum(["MONTHLY", "ONE_TIME"]),
-    amount: createAmountSchema({
-      min: minAmount,
-      message: `ELSS takes ${formatRupees(minAmount)} to ${formatRupeesBriefly(MAX_AMOUNT)}`,
-    }),
+    amount: amountOrZeroSchema.refine(
+      (amount) => amount >= minAmount,
+      `ELSS takes ${formatRupees(minAmount)} or more`,
+    ),
     ...fundFormSchema.shape,
     years: createIntegerSchema({
       min: lockInYears,
@@ -91,7 +81,7 @@ function TaxSavingSection(): ReactElement {
       <NumberField
         name="other80C"
         label="80C already used"
-        hint="A year, by EPF, PPF, insurance and more"
+        hint="Each year, by EPF, PPF or insurance"
         unit="rupees"
       />
     </FoldedSection>

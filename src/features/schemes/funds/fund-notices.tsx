@@ -27,7 +27,7 @@ export function ReturnNotice({
     <Notice>
       {productName} returns vary. {formatPercent(annualRate)} is your assumption, not a promise.{" "}
       {compounding === "MONTHLY"
-        ? "Each month earns the yearly rate ÷ 12."
+        ? "Each month earns 1/12 of this yearly rate."
         : "It compounds once a year."}
     </Notice>
   );

@@ -12,13 +12,27 @@ import { describeFund, describeGoal, listStepUpInputs } from "./describe-fund";
 import { FundGrowthSections } from "./fund-growth-sections";
 import { ReturnNotice } from "./fund-notices";
 
-interface GoalNoticeProps {
-  readonly goalAmount: number;
-  readonly result: SipResult;
-}
+type SipResultProps = SchemeResultProps<SipInput, SipResult>;
 
-function GoalNotice({ goalAmount, result }: GoalNoticeProps): ReactElement {
-  const shortfall = roundToRupee(goalAmount - result.finalBalance);
+/** The goal and the step-up. Renders nothing for a plain SIP. */
+function PlanNotice({
+  input: { goalAmount, stepUpPercent },
+  result,
+}: SipResultProps): ReactElement | null {
+  const { firstInstalment, lastInstalment, finalBalance, endDate } = result;
+  const stepUpText =
+    lastInstalment > firstInstalment
+      ? `Your instalment rises ${formatPercent(stepUpPercent)} a year, to ${formatRupees(lastInstalment)} in the last year.`
+      : null;
+  if (goalAmount === null) {
+    return stepUpText === null ? null : (
+      <Notice tone="success" icon="stairs-up">
+        {stepUpText}
+      </Notice>
+    );
+  }
+
+  const shortfall = roundToRupee(goalAmount - finalBalance);
   if (shortfall > 0) {
     return (
       <Notice tone="warning" icon="flag-outline">
@@ -30,28 +44,17 @@ function GoalNotice({ goalAmount, result }: GoalNoticeProps): ReactElement {
   return (
     <Notice tone="success" icon="flag-outline">
       <Strong>
-        {result.firstInstalment > 0
-          ? `${formatRupees(result.firstInstalment)} a month`
-          : "Your balance alone"}
+        {firstInstalment > 0 ? `${formatRupees(firstInstalment)} a month` : "Your balance alone"}
       </Strong>{" "}
-      reaches your goal of {formatRupeesBriefly(goalAmount)} by {formatMonth(result.endDate)}.
+      reaches your goal of {formatRupeesBriefly(goalAmount)} by {formatMonth(endDate)}. {stepUpText}
     </Notice>
   );
 }
 
-export function SipResultSections({
-  input,
-  result,
-}: SchemeResultProps<SipInput, SipResult>): ReactElement {
+export function SipResultSections({ input, result }: SipResultProps): ReactElement {
   return (
     <>
-      {input.goalAmount !== null && <GoalNotice goalAmount={input.goalAmount} result={result} />}
-      {result.lastInstalment > result.firstInstalment && (
-        <Notice tone="success" icon="stairs-up">
-          Your instalment rises {formatPercent(input.stepUpPercent)} a year, to{" "}
-          <Strong>{formatRupees(result.lastInstalment)}</Strong> in the last year.
-        </Notice>
-      )}
+      <PlanNotice input={input} result={result} />
       <ReturnNotice annualRate={input.annualRate} compounding="MONTHLY" />
       <FundGrowthSections input={input} result={result} />
     </>

@@ -76,7 +76,7 @@ export function describeApy(input: ApyInput, result: ApyResult): SchemeDescripti
     headlineLabel: "Monthly pension",
     end: { label: "Starts", value: formatMonth(result.endDate) },
     stats: [
-      { label: `Each ${PERIOD_NAMES[input.frequency]}`, value: formatRupees(result.contribution) },
+      { label: "You pay", value: formatContribution(input, result) },
       { label: "Total paid", value: formatRupees(result.totalPaidIn) },
       { label: "Nominee gets", value: formatRupees(result.nomineeCorpus) },
     ],

@@ -8,7 +8,7 @@ import {
   type ApyResult,
 } from "@/domain/schemes/retirement/apy";
 import { Card } from "@/shared/components/card";
-import { formatRupees } from "@/shared/format/numbers";
+import { formatAxisAmount } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { DateField } from "@/shared/forms/date-field";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
@@ -20,7 +20,7 @@ import { createJoiningAgeSchema } from "./retirement-form";
 
 const PENSION_OPTIONS = APY_RULES.monthlyPensions.map((value) => ({
   value,
-  label: formatRupees(value),
+  label: `₹${formatAxisAmount(value)}`,
 }));
 
 const FREQUENCY_OPTIONS = [
@@ -53,7 +53,6 @@ function ApyFormFields(): ReactElement {
           name="monthlyPension"
           label={`Pension a month, from ${APY_RULES.pensionAge}`}
           options={PENSION_OPTIONS}
-          appearance="chips"
         />
         <ChoiceField name="frequency" label="How often you pay" options={FREQUENCY_OPTIONS} />
         <DateField name="startDate" label="Start date" />

@@ -39,9 +39,9 @@ export function describeEmployeeShare({
 
 function SourcesCard({ result }: { readonly result: EpfResult }): ReactElement {
   const slices: DonutSlice[] = [
-    { label: "Opening balance", amount: result.ledger.openingBalance, color: "accent" },
+    { label: "Opening balance", amount: result.ledger.openingBalance, color: "textMuted" },
     { label: "From you", amount: result.totalEmployeeContribution, color: "chartPrincipal" },
-    { label: "From employer", amount: result.totalEmployerContribution, color: "chartCost" },
+    { label: "From employer", amount: result.totalEmployerContribution, color: "accent" },
     { label: "Interest", amount: result.totalInterest, color: "chartGain" },
   ];
   return (

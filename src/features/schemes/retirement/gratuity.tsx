@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import { addYears, isoDateSchema } from "@/domain/calendar/dates";
+import { addDays, addYears, isoDateSchema } from "@/domain/calendar/dates";
 import {
   calculateGratuity,
   GRATUITY_RULES,
@@ -120,7 +120,7 @@ export const gratuityDefinition: SchemeDefinition<
   formSchema: gratuityFormSchema,
   getDefaults: ({ today }) => ({
     monthlyWage: 50_000,
-    startDate: addYears(today, -DEFAULT_SERVICE_YEARS),
+    startDate: addYears(addDays(today, 1), -DEFAULT_SERVICE_YEARS),
     leavingDate: today,
     isFixedTerm: false,
     totalMonthlyPay: null,

@@ -50,7 +50,7 @@ function ExitCard({ input, result }: NpsResultProps): ReactElement {
         center={{ value: formatShare(result.annuityCorpus, result.finalBalance), label: "annuity" }}
         slices={[
           { label: "Lump sum", amount: result.lumpSum, color: "chartPrincipal" },
-          { label: "Buys an annuity", amount: result.annuityCorpus, color: "chartCost" },
+          { label: "Buys an annuity", amount: result.annuityCorpus, color: "accent" },
         ]}
       />
       <Divider />

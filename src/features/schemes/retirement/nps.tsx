@@ -18,7 +18,7 @@ import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/n
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { DateField } from "@/shared/forms/date-field";
 import {
-  createAmountSchema,
+  amountOrZeroSchema,
   createIntegerSchema,
   createRateOrZeroSchema,
   createRateSchema,
@@ -45,7 +45,7 @@ const PENSION_FIELD_NAMES = ["sector", "annuityPercent", "annuityRate"];
 
 const npsFormSchema = z
   .object({
-    monthlyContribution: createAmountSchema().refine(
+    monthlyContribution: amountOrZeroSchema.refine(
       (amount) => amount >= MIN_NPS_MONTHLY_CONTRIBUTION,
       `NPS needs ${formatRupees(minYearlyContribution)} a year, so at least ${formatRupees(MIN_NPS_MONTHLY_CONTRIBUTION)} a month`,
     ),
