@@ -7,8 +7,7 @@ import { schemeRateSchema, type SchemeRate } from "@/domain/rates/scheme-rate";
 
 import { reminderSchema, settingsSchema, type Reminder, type Settings } from "./record-schemas";
 import { buildKey, isCurrentFormatKey, isNewerFormatKey, type RecordKind } from "./storage-keys";
-
-type StoredEntry = readonly [key: string, json: string | null];
+import { protectUnreadableEntries, type RawEntries } from "./write-records";
 
 export interface StoredRecords {
   readonly profiles: Profile[];
@@ -34,32 +33,44 @@ function parseJson(json: string | null): unknown {
   }
 }
 
-function parseRecords<Value>(
-  entries: readonly StoredEntry[],
+/**
+ * Removes the readable records of `kind` from `entries` and returns them. A record whose id differs
+ * from its key is unreadable, because an update or a deletion would miss it.
+ */
+function extractRecords<Value>(
+  entries: RawEntries,
   kind: RecordKind,
   schema: z.ZodType<Value>,
+  getId: (record: Value) => string,
 ): Value[] {
   const keyPrefix = buildKey(kind, "");
-  return entries
-    .filter(([key]) => key.startsWith(keyPrefix))
-    .map(([, json]) => schema.safeParse(parseJson(json)).data)
-    .filter((record) => record !== undefined);
+  const records: Value[] = [];
+  for (const [key, json] of entries) {
+    const record = key.startsWith(keyPrefix) ? schema.safeParse(parseJson(json)).data : undefined;
+    if (record !== undefined && key === buildKey(kind, getId(record))) {
+      records.push(record);
+      entries.delete(key);
+    }
+  }
+  return records;
 }
 
-/** Reads every record, skipping and counting those that do not parse. Rejects if storage does. */
+/** Reads every record, and counts and protects those that do not parse. Rejects if storage does. */
 export async function readRecords(): Promise<ReadOutcome> {
   const keys = await AsyncStorage.getAllKeys();
   if (keys.some(isNewerFormatKey)) {
     return { isNewerFormat: true };
   }
-  const entries = await AsyncStorage.multiGet(keys.filter(isCurrentFormatKey));
+  const entries = new Map(await AsyncStorage.multiGet(keys.filter(isCurrentFormatKey)));
   const records = {
-    profiles: parseRecords(entries, "profile", profileSchema),
-    accounts: parseRecords(entries, "account", accountSchema),
-    reminders: parseRecords(entries, "reminder", reminderSchema),
-    rates: parseRecords(entries, "rate", schemeRateSchema),
-    settings: parseRecords(entries, "setting", settingsSchema.partial()),
+    profiles: extractRecords(entries, "profile", profileSchema, ({ id }) => id),
+    accounts: extractRecords(entries, "account", accountSchema, ({ id }) => id),
+    reminders: extractRecords(entries, "reminder", reminderSchema, ({ id }) => id),
+    rates: extractRecords(entries, "rate", schemeRateSchema, ({ scheme }) => scheme),
+    settings: extractRecords(entries, "setting", settingsSchema.partial(), (setting) =>
+      Object.keys(setting).join(),
+    ),
   };
-  const unreadableCount = entries.length - Object.values(records).flat().length;
-  return { isNewerFormat: false, records, unreadableCount };
+  protectUnreadableEntries(entries);
+  return { isNewerFormat: false, records, unreadableCount: entries.size };
 }

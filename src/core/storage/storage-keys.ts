@@ -9,6 +9,11 @@ export function buildKey(kind: RecordKind, id: string): string {
   return `lakhwise:v${FORMAT_VERSION}:${kind}:${id}`;
 }
 
+/** Holds an unreadable value that a write displaced. It has no version, so no load reads it. */
+export function buildBackupKey(id: string): string {
+  return `lakhwise:unreadable:${id}`;
+}
+
 function getKeyVersion(key: string): number {
   return Number(KEY_PATTERN.exec(key)?.[1] ?? 0);
 }

@@ -1,6 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import { buildBackupKey } from "./storage-keys";
+
+/** Stored text by key. */
+export type RawEntries = Map<string, string | null>;
 
 let lastWrite: Promise<unknown> = Promise.resolve();
+let unreadableEntries: RawEntries = new Map();
 
 /** Runs `write` after every earlier one has settled, so each sees the stores as the last left them. */
 export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
@@ -9,11 +16,26 @@ export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Resu
   return result;
 }
 
-export function writeRecord(key: string, record: object): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify(record));
+/** From now on, no write or removal destroys the text of `entries`. */
+export function protectUnreadableEntries(entries: RawEntries): void {
+  unreadableEntries = new Map(entries);
 }
 
-/** One storage call, which removes `keys` in order. */
+/** One storage call. An unreadable value under `key` moves to a backup key in that call. */
+export async function writeRecord(key: string, record: object): Promise<void> {
+  const json = JSON.stringify(record);
+  if (!unreadableEntries.has(key)) {
+    return AsyncStorage.setItem(key, json);
+  }
+  const backup = { key, value: unreadableEntries.get(key) };
+  await AsyncStorage.multiSet([
+    [buildBackupKey(randomUUID()), JSON.stringify(backup)],
+    [key, json],
+  ]);
+  unreadableEntries.delete(key);
+}
+
+/** One storage call, which removes `keys` in order. It skips those with an unreadable value. */
 export function removeRecords(keys: readonly string[]): Promise<void> {
-  return AsyncStorage.multiRemove(keys);
+  return AsyncStorage.multiRemove(keys.filter((key) => !unreadableEntries.has(key)));
 }

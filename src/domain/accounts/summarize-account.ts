@@ -1,8 +1,8 @@
 import { calculateGst } from "@/domain/gst/calculate-gst";
 import { calculateHra } from "@/domain/income-tax/hra";
 import { calculateIncomeTax } from "@/domain/income-tax/income-tax";
-import { calculateLoan } from "@/domain/loans/calculate-loan";
 
+import { calculateValidLoan } from "./build-ledger";
 import type { Calculation, InputByType } from "./calculation";
 import type { ResultFigures } from "./result-summary";
 import { summarizeScheme } from "./summarize-scheme";
@@ -31,11 +31,7 @@ function summarizeGst(input: InputByType["GST"]): ResultFigures {
 }
 
 function summarizeLoan(input: InputByType["HOME_LOAN"]): ResultFigures {
-  const outcome = calculateLoan(input);
-  if (!outcome.isValid) {
-    throw new Error(`Cannot summarize a loan with issues=${JSON.stringify(outcome.issues)}`);
-  }
-  const { emi, totalInterest, totalPaid } = outcome.result;
+  const { emi, totalInterest, totalPaid } = calculateValidLoan(input);
   return { headline: emi, headlineKind: "EMI", totals: { totalInterest, totalPaid } };
 }
 

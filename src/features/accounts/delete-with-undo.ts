@@ -25,7 +25,7 @@ export function deleteAccountWithUndo({ id, name }: Account): void {
   void notificationAsync(NotificationFeedbackType.Warning);
 
   const toastId = showToast(`“${name}” deleted`, {
-    action: { label: "Undo", onPress: undoDeletion },
+    action: { label: "Undo", accessibleLabel: `Undo deleting ${name}`, onPress: undoDeletion },
     durationMs: UNDO_WINDOW_MS,
   });
   const timeoutId = setTimeout(commitDeletion, UNDO_WINDOW_MS);

@@ -22,7 +22,7 @@ const MIN_WIDTH_WITH_TILE = 340;
 /** "₹9,99,99,999". A longer amount moves below the name. */
 const MAX_INLINE_AMOUNT_LENGTH = 12;
 
-const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
+const DELETE_ACTION = { name: "delete", label: "Delete" };
 
 function KeyFigure({
   figure,
@@ -63,8 +63,12 @@ export function AccountRow({ account, onOpenMenu, onDelete }: AccountRowProps): 
     <Row backgroundColor="$surface">
       <Touchable
         aria-label={`${name}${isPlan ? ", plan" : ""}, ${figure.label} ${figure.value}, ${lastUpdate}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onDelete}
+        accessibilityActions={[DELETE_ACTION]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === DELETE_ACTION.name) {
+            onDelete();
+          }
+        }}
         onPress={() => navigation.navigate("CalculatorForm", { type, accountId: id })}
         onLongPress={onOpenMenu}
         style={{ flex: 1 }}

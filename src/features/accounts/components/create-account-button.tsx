@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { useServices } from "@/core/services/services-context";
+import { useProfileAccounts } from "@/core/stores/account-store";
 import { createAccount, type AccountFields } from "@/core/stores/account-writes";
 import { attemptWrite } from "@/core/stores/attempt-write";
 import { getProfile, useActiveProfile } from "@/core/stores/profile-store";
@@ -10,6 +11,7 @@ import { Button } from "@/shared/components/button";
 import { confirmSave } from "@/shared/components/confirm-save";
 import { AccountDetailsSheet } from "./account-details-sheet";
 import { useRouteAccountSetter } from "../hooks/use-route-account";
+import { buildUniqueName } from "../unique-name";
 
 interface CreateAccountButtonProps {
   readonly calculation: Calculation;
@@ -22,6 +24,7 @@ export function CreateAccountButton({
 }: CreateAccountButtonProps): ReactElement {
   const { clock } = useServices();
   const activeProfile = useActiveProfile();
+  const profileAccounts = useProfileAccounts(activeProfile.id);
   const setRouteAccount = useRouteAccountSetter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -38,7 +41,11 @@ export function CreateAccountButton({
       {isSheetOpen && (
         <AccountDetailsSheet
           title="Save as account"
-          defaultFields={{ name: suggestedName, profileId: activeProfile.id, isPlan: false }}
+          defaultFields={{
+            name: buildUniqueName(suggestedName, profileAccounts),
+            profileId: activeProfile.id,
+            isPlan: false,
+          }}
           onSubmit={(fields) => attemptWrite(saveAccount(fields))}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -7,7 +7,7 @@ import { Button } from "@/shared/components/button";
 
 import type { CalculationDescription } from "../calculation-description";
 import { CreateAccountButton } from "./create-account-button";
-import { ShareButton } from "./share-button";
+import { SHARE_BUTTON_PROPS, ShareButton } from "./share-button";
 import { useAccountUpdate } from "../hooks/use-account-update";
 import { useRouteAccount } from "../hooks/use-route-account";
 
@@ -31,14 +31,30 @@ function UpdateAccountButton({ account, calculation }: UpdateAccountButtonProps)
   );
 }
 
+function ignorePress(): void {}
+
 interface ResultActionsProps {
-  readonly calculation: Calculation;
-  readonly description: CalculationDescription;
+  /** Both are `null` while a form that shows its own result is invalid. */
+  readonly calculation: Calculation | null;
+  readonly description: CalculationDescription | null;
 }
 
 /** Share and Save, for the footer of a result. */
 export function ResultActions({ calculation, description }: ResultActionsProps): ReactElement {
   const account = useRouteAccount();
+  if (!calculation || !description) {
+    return (
+      <>
+        <Button {...SHARE_BUTTON_PROPS} isDisabled onPress={ignorePress} />
+        <Button
+          label={account ? "Save changes" : "Save as account"}
+          isDisabled
+          fillsRow
+          onPress={ignorePress}
+        />
+      </>
+    );
+  }
   return (
     <>
       <ShareButton

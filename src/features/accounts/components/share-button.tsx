@@ -9,9 +9,16 @@ import { IconTile } from "@/shared/components/icon-tile";
 import { ListRow } from "@/shared/components/list-row";
 import { Sheet } from "@/shared/components/sheet";
 import { showErrorToast } from "@/shared/components/toast-store";
+import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
 
 import type { CalculationDescription } from "../calculation-description";
 import { buildScheduleFile, buildSummaryFile } from "../shared-files";
+
+export const SHARE_BUTTON_PROPS = {
+  label: "Share",
+  icon: "share-variant",
+  variant: "secondary",
+} as const;
 
 export function ShareButton({
   description,
@@ -23,26 +30,25 @@ export function ShareButton({
   const [isChoosingFormat, setIsChoosingFormat] = useState(false);
   const { title, buildScheduleCsv } = description;
 
-  // The sheet closes afterwards, because on iOS it presents the system share sheet.
-  async function shareFile(file: SharedFile): Promise<void> {
+  // Android rejects a second share while one is open.
+  const { runAction: shareFile } = useExclusiveAction(async (file: SharedFile) => {
     try {
       await sharer.shareFile(file);
+      // Not earlier, because on iOS this sheet presents the system share sheet.
       setIsChoosingFormat(false);
     } catch {
       showErrorToast("Couldn’t share this. Please try again.");
     }
-  }
+  });
 
   function shareSummary(): void {
-    void shareFile(buildSummaryFile(description, today));
+    shareFile(buildSummaryFile(description, today));
   }
 
   return (
     <>
       <Button
-        label="Share"
-        icon="share-variant"
-        variant="secondary"
+        {...SHARE_BUTTON_PROPS}
         onPress={buildScheduleCsv ? () => setIsChoosingFormat(true) : shareSummary}
       />
       {isChoosingFormat && buildScheduleCsv && (
@@ -58,7 +64,7 @@ export function ShareButton({
               title="Full schedule"
               subtitle="Every month, as a CSV file for a spreadsheet"
               leading={<IconTile icon="table" tone="success" />}
-              onPress={() => void shareFile(buildScheduleFile(title, buildScheduleCsv()))}
+              onPress={() => shareFile(buildScheduleFile(title, buildScheduleCsv()))}
             />
           </ListCard>
         </Sheet>

@@ -1,12 +1,14 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { usePreventRemove, useRoute, type NavigationAction } from "@react-navigation/native";
 import isDeepEqual from "fast-deep-equal";
 import { useState, type ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { useStackNavigation } from "@/core/navigation/routes";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { DiscardSheet } from "@/shared/forms/discard-sheet";
 
+import { countRoutesAbove } from "../count-routes-above";
 import { useIsRouteAccountDeleted, useRouteAccount } from "../hooks/use-route-account";
 
 interface UnsavedEditsGuardProps {
@@ -29,11 +31,16 @@ function useHasUnsavedEdits({ calculation, guardsNewDraft }: UnsavedEditsGuardPr
 
 /** Asks before Back, Android back or the iOS swipe discards the form's edits. */
 export function UnsavedEditsGuard(props: UnsavedEditsGuardProps): ReactElement | null {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
+  const { key } = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(useHasUnsavedEdits(props), ({ data }) => {
     Keyboard.dismiss();
+    // A covered screen is outside the iOS window and cannot present a sheet, so uncover the form.
+    if (!navigation.isFocused()) {
+      navigation.pop(countRoutesAbove(navigation.getState(), key));
+    }
     setBlockedAction(data.action);
   });
 

@@ -11,8 +11,8 @@ import type { Profile } from "@/domain/accounts/profile";
 import { confirmSave } from "@/shared/components/confirm-save";
 import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
 
-import { buildCopyName } from "../copy-name";
 import { deleteAccountWithUndo } from "../delete-with-undo";
+import { buildUniqueName } from "../unique-name";
 
 interface AccountActions {
   readonly renameAccount: (name: string) => Promise<void>;
@@ -39,8 +39,7 @@ export function useAccountActions(account: Account, onDone: () => void): Account
   }
 
   const duplication = useExclusiveAction(() => {
-    const usedNames = profileAccounts.map(({ name }) => name);
-    const copyName = buildCopyName(account.name, usedNames);
+    const copyName = buildUniqueName(account.name, profileAccounts, " copy");
     return completeWrite(
       duplicateAccount(account.id, copyName, clock.getNow()),
       `“${copyName}” added to Saved`,

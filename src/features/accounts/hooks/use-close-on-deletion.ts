@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { useStackNavigation } from "@/core/navigation/routes";
 
+import { countRoutesAbove } from "../count-routes-above";
 import { useIsRouteAccountDeleted } from "./use-route-account";
 
 /** Pops the current form, and every screen above it, once its account is deleted. */
@@ -13,8 +14,7 @@ export function useCloseOnDeletion(): void {
 
   useEffect(() => {
     if (isDeleted) {
-      const { routes } = navigation.getState();
-      navigation.pop(routes.length - routes.findIndex((route) => route.key === key));
+      navigation.pop(countRoutesAbove(navigation.getState(), key) + 1);
     }
   }, [isDeleted, navigation, key]);
 }
