@@ -14,6 +14,8 @@ interface RowContext {
   readonly selectedYear: FinancialYear;
   /** False when the row has no room for its date tile. */
   readonly hasDateTile: boolean;
+  /** Replaces the countdown, so that a toggle adds no line to the row. */
+  readonly scheduleText: string | null;
 }
 
 export function isWindowOpen({ startDate, date }: Deadline, today: IsoDate): boolean {
@@ -77,7 +79,7 @@ export function describeDeadline(deadline: Deadline, context: RowContext): strin
   const timing = [
     deadline.fy === context.selectedYear ? null : `FY ${deadline.fy}`,
     describeDate(deadline.date, context),
-    describeTimeLeft(deadline, context.today),
+    context.scheduleText ?? describeTimeLeft(deadline, context.today),
   ]
     .filter(Boolean)
     .join(" · ");

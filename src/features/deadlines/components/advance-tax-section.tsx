@@ -12,8 +12,8 @@ import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
 import { explainAdvanceTax } from "../advance-tax-wording";
-import { useAdvanceTax } from "../hooks/use-advance-tax";
 import { InstalmentRows } from "./instalment-rows";
+import { useAdvanceTax } from "../hooks/use-advance-tax";
 
 /** The active profile's instalments. Without a tax account, it shows only for the current year. */
 export function AdvanceTaxSection({ fy }: { readonly fy: FinancialYear }): ReactElement | null {

@@ -13,9 +13,9 @@ import type { Tone } from "@/shared/theme/tones";
 import { useLayout } from "@/shared/theme/use-layout";
 
 import { describeDeadline, isWindowOpen } from "../deadline-wording";
-import { useReminderSchedule } from "../hooks/use-reminder-schedule";
 import { DateTile } from "./date-tile";
 import { ReminderToggle } from "./reminder-toggle";
+import { useReminderSchedule } from "../hooks/use-reminder-schedule";
 
 interface DeadlineRowProps {
   readonly deadline: Deadline;
@@ -31,19 +31,18 @@ function getTileTone(deadline: Deadline, today: IsoDate): Tone {
 
 export function DeadlineRow({ deadline, selectedYear }: DeadlineRowProps): ReactElement {
   const today = useToday();
-  const { isLargeText } = useLayout();
+  const hasDateTile = !useLayout().isLargeText;
   const isEnabled = useReminderStore(({ reminders }) => hasEnabledReminder(reminders, deadline));
   const { hasRemainingDates, scheduleText } = useReminderSchedule(
     listDeadlineReminderDates(deadline),
     isEnabled,
   );
   const title = getDeadlineTitle(deadline);
-  const details = describeDeadline(deadline, { today, selectedYear, hasDateTile: !isLargeText });
 
   return (
     <ListRow
       title={title}
-      subtitle={scheduleText === null ? details : `${details}\n${scheduleText}`}
+      subtitle={describeDeadline(deadline, { today, selectedYear, hasDateTile, scheduleText })}
       leading={<DateTile date={deadline.date} tone={getTileTone(deadline, today)} />}
       trailing={
         hasRemainingDates && (

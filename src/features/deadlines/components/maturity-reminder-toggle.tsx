@@ -7,9 +7,9 @@ import { getMaturityDate } from "@/domain/household/maturity";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
-import { useReminderSchedule } from "../hooks/use-reminder-schedule";
 import { NotificationNotice } from "./notification-notice";
 import { ReminderToggle } from "./reminder-toggle";
+import { useReminderSchedule } from "../hooks/use-reminder-schedule";
 
 const LABEL = "Remind me at maturity";
 
