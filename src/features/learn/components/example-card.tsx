@@ -9,8 +9,8 @@ import { describePresetRate } from "@/shared/format/preset-rate";
 import { CARD_PADDING } from "@/shared/theme/metrics";
 import { useLayout } from "@/shared/theme/use-layout";
 
-import type { WorkedExample } from "../guides/guide";
 import { ValueRows } from "./value-rows";
+import type { WorkedExample } from "../guides/guide";
 
 export function ExampleCard({
   scenario,

@@ -9,15 +9,15 @@ export function formatRupeeRange(minAmount: number, maxAmount: number): string {
   return `${formatRupeesBriefly(minAmount)} to ${formatRupeesBriefly(maxAmount)}`;
 }
 
-/** "80C (now section 123)" */
+/** "80C, now section 123" */
 export function formatSection({ sections }: TaxRules, key: SectionKey): string {
   const { name, newName } = sections[key];
-  return newName === null ? name : `${name} (now ${newName})`;
+  return newName === null ? name : `${name}, now ${newName}`;
 }
 
 /** `subject` is singular and starts the sentence: "The deposit". */
 export function describe80C(taxRules: TaxRules, subject: string): string {
-  return `${subject} counts towards the ${formatRupeesBriefly(taxRules.deductionCaps.c80C)} yearly deduction under ${formatSection(taxRules, "c80C")}, in the old regime only.`;
+  return `${subject} counts towards the old regime’s ${formatRupeesBriefly(taxRules.deductionCaps.c80C)} yearly deduction under ${formatSection(taxRules, "c80C")}.`;
 }
 
 export function describeInterestTax({ deductionCaps }: TaxRules): string {

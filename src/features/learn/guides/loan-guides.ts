@@ -17,7 +17,7 @@ const EMI_METHOD = {
     "Each EMI first pays that month’s interest on what you still owe. The rest repays the loan.",
     "As the balance falls, so does the interest. That is why an early prepayment saves the most.",
   ],
-  formula: "EMI = P × r ÷ (1 − 1 ÷ (1 + r)ⁿ)",
+  formula: "EMI = P × r × (1 + r)ⁿ ÷ ((1 + r)ⁿ − 1)",
 };
 
 function calculateExampleLoan(terms: LoanTerms, prepayments: Prepayment[] = []): LoanResult {

@@ -55,7 +55,7 @@ export function buildIncomeTaxGuide({ taxRules }: GuideContext): Guide {
       `Add up the year’s income and take off your deductions. The standard deduction on salary is ${formatRupees(regimes.new.standardDeduction)} in the new regime and ${formatRupees(regimes.old.standardDeduction)} in the old.`,
       "Tax each slice of what is left at its own slab rate.",
       `A rebate cancels that tax if taxable income is at most ${formatRupeesBriefly(regimes.new.rebate.incomeLimit)} in the new regime, or ${formatRupeesBriefly(regimes.old.rebate.incomeLimit)} in the old.`,
-      `Add a surcharge if taxable income is above ${formatRupeesBriefly(regimes.new.surchargeBands[0].above)}, then ${taxRules.cessRate}% cess on the tax.`,
+      `Above ${formatRupeesBriefly(regimes.new.surchargeBands[0].above)} of taxable income, add a surcharge. Everyone then adds ${taxRules.cessRate}% cess to the tax.`,
     ],
     rateTables: [
       { title: "New regime slabs", rows: formatSlabs(regimes.new.slabs) },
@@ -94,7 +94,7 @@ export function buildHraGuide({ taxRules }: GuideContext): Guide {
     steps: [
       "Take the HRA you received.",
       `Take the rent you paid, less ${hra.rentThresholdPercent}% of your basic pay and dearness allowance (DA).`,
-      `Take ${hra.metroPercent}% of basic + DA in ${hra.metroCities.join(", ")}, or ${hra.nonMetroPercent}% elsewhere.`,
+      `Take ${hra.metroPercent}% of basic + DA in a listed city, or ${hra.nonMetroPercent}% elsewhere.`,
     ],
     formula: "Tax-free HRA = the lowest of the three",
     example: {
@@ -108,8 +108,9 @@ export function buildHraGuide({ taxRules }: GuideContext): Guide {
       takeaway: `The other ${formatRupees(taxableHra)} is taxed as salary.`,
     },
     limits: {
-      "Listed cities": `${hra.metroPercent}% of basic + DA`,
+      "In a listed city": `${hra.metroPercent}% of basic + DA`,
       Elsewhere: `${hra.nonMetroPercent}% of basic + DA`,
+      "Listed cities": hra.metroCities.join(", "),
     },
     taxNotes: [
       "The exemption applies in the old regime only, and only for the months you paid rent.",

@@ -56,7 +56,7 @@ export function ActiveVideo({ type, playback }: ActiveVideoProps): ReactElement 
           onPress={playback.stopPlayback}
         />
       </Row>
-      <Column height={"searchQuery" in video ? searchHeight : videoHeight}>
+      <Column position="relative" height={"searchQuery" in video ? searchHeight : videoHeight}>
         <VideoPlayer source={video} onReady={playback.handleReady} onError={playback.handleError} />
         {playback.status === "loading" && <LoadingOverlay />}
       </Column>
