@@ -24,7 +24,12 @@ export const scheduledDepositInputSchema = depositInputSchema.extend({
   passbookBalance: passbookBalanceSchema.nullable(),
 });
 
-type ScheduledDepositInput = z.infer<typeof scheduledDepositInputSchema>;
+export type ScheduledDepositInput = z.infer<typeof scheduledDepositInputSchema>;
+
+export type DepositTimingInput = Pick<
+  ScheduledDepositInput,
+  "startDate" | "frequency" | "depositCalendarMonth" | "isDepositByFifth"
+>;
 
 /** Deposits fall on `day` of every `intervalMonths`-th month, from `firstMonthIndex`. */
 interface DepositTiming {
@@ -45,7 +50,7 @@ export interface DepositSchedule extends DepositTiming {
  * Deposits fall on `startDate`'s day of the month, moved to the chosen side of `cutoffDay`. The
  * first one is the earliest such date on or after `startDate`.
  */
-export function getDepositTiming(input: ScheduledDepositInput, cutoffDay: number): DepositTiming {
+export function getDepositTiming(input: DepositTimingInput, cutoffDay: number): DepositTiming {
   const { startDate, frequency, depositCalendarMonth, isDepositByFifth } = input;
   const startDay = getDayOfMonth(startDate);
   const day = isDepositByFifth ? Math.min(startDay, cutoffDay) : Math.max(startDay, cutoffDay + 1);

@@ -28,7 +28,7 @@ export interface PpfResult extends SchemeResult {
 }
 
 /** The term starts when the financial year of opening ends. */
-function getLegalMaturityDate({ startDate, tenureYears }: PpfInput): IsoDate {
+export function getLegalMaturityDate({ startDate, tenureYears }: PpfInput): IsoDate {
   return addYears(getFinancialYearEnd(getFinancialYear(startDate)), tenureYears);
 }
 

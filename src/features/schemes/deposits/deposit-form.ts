@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { isoDateSchema } from "@/domain/calendar/dates";
 import type { DepositInput, SingleDepositInput } from "@/domain/schemes/deposits/deposit-input";
+import type { DepositLimits } from "@/domain/schemes/deposits/deposit-limits";
 import { formatAmountText, formatRupees } from "@/shared/format/numbers";
 import {
   amountOrZeroSchema,
@@ -26,12 +27,6 @@ export function formatDepositValues({ annualRate, startDate }: DepositInput): De
 
 export function formatSingleDepositValues(input: SingleDepositInput): SingleDepositValues {
   return { ...formatDepositValues(input), principal: formatAmountText(input.principal) };
-}
-
-interface DepositLimits {
-  readonly minDeposit: number;
-  readonly maxDeposit?: number;
-  readonly depositMultiple: number;
 }
 
 /** An amount within a scheme's limits. `rangeSuffix` ends the range error: " a year". */

@@ -20,11 +20,6 @@ export function describeProvider(provider: Provider): Figure {
   return { label: "Held at", value: PROVIDER_LABELS[provider] };
 }
 
-/** `totalPaidIn` includes a passbook balance, which is partly past interest. */
-export function getPaidInLabel({ ledger }: SchemeResult): string {
-  return ledger.openingBalance > 0 ? "Balance + deposits" : DEPOSIT_TERMS.paidIn;
-}
-
 function describeOpeningBalance({ ledger }: SchemeResult): Figure[] {
   const label = `Balance as of ${formatDate(ledger.openingDate)}`;
   return ledger.openingBalance > 0 ? [{ label, value: formatRupees(ledger.openingBalance) }] : [];
@@ -57,7 +52,7 @@ export function describeDeposit(
     headlineLabel,
     end: { label: endLabel, value: formatDate(result.endDate) },
     stats: [
-      { label: getPaidInLabel(result), value: formatRupees(result.totalPaidIn) },
+      { label: DEPOSIT_TERMS.paidIn, value: formatRupees(result.totalPaidIn) },
       { label: "Total interest", value: formatRupees(result.totalInterest) },
       { label: "Term", value: term },
     ],

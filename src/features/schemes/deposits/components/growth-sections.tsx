@@ -5,7 +5,6 @@ import type { SchemeResult } from "@/domain/schemes/scheme-result";
 import { GrowthCard } from "../../components/growth-card";
 import { DEPOSIT_TERMS } from "../../components/growth-terms";
 import { SplitCard } from "../../components/split-card";
-import { getPaidInLabel } from "../describe-deposit";
 
 interface GrowthSectionsProps {
   readonly result: SchemeResult;
@@ -16,7 +15,7 @@ interface GrowthSectionsProps {
 export function GrowthSections({ result, isByFinancialYear }: GrowthSectionsProps): ReactElement {
   return (
     <>
-      <SplitCard result={result} terms={{ ...DEPOSIT_TERMS, paidIn: getPaidInLabel(result) }} />
+      <SplitCard result={result} terms={DEPOSIT_TERMS} />
       <GrowthCard
         ledger={result.ledger}
         terms={DEPOSIT_TERMS}

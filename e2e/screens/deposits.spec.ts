@@ -1,0 +1,117 @@
+import { expect } from "@playwright/test";
+
+import { test } from "../support/fixtures";
+
+const DEFAULT_HEADLINES = {
+  Savings: "₹2,94,881",
+  FD: "₹1,36,354",
+  RD: "₹3,52,627",
+  PPF: "₹40,68,209",
+  Sukanya: "₹71,82,127",
+  SCSS: "₹30,750",
+  MIS: "₹3,083",
+  NSC: "₹1,44,903",
+  KVP: "₹2,00,000",
+};
+
+async function openForm(app, calculatorName) {
+  await app.openApp();
+  await app.pressButton(calculatorName);
+}
+
+for (const [name, headline] of Object.entries(DEFAULT_HEADLINES)) {
+  test(`${name} with its defaults`, async ({ app }) => {
+    await openForm(app, name);
+    await app.inspectScreen(`deposits-${name.toLowerCase()}-form`);
+
+    await app.pressButton("Calculate");
+
+    await expect(app.getText(headline).first()).toBeVisible();
+    await app.inspectScreen(`deposits-${name.toLowerCase()}-result`);
+  });
+}
+
+test("FD with the largest monthly payout", async ({ app }) => {
+  await openForm(app, "FD");
+  await app.replaceText("Deposit", "10000000000");
+  await app.replaceText("Interest rate", "50");
+  await app.replaceText("Plus months", "11");
+  await app.replaceText("Plus days", "20");
+  await app.pressButton(/^Payout and tax-saver/);
+  await app.inspectScreen("deposits-fd-options");
+
+  await app.selectOption("Monthly");
+  await app.pressButton("Calculate");
+
+  await expect(app.getText("72 payouts")).toBeVisible();
+  await app.inspectScreen("deposits-fd-largest-payout");
+});
+
+test("FD with the shortest term", async ({ app }) => {
+  await openForm(app, "FD");
+  await app.replaceText("Term", "0");
+  await app.inspectScreen("deposits-fd-invalid-term");
+
+  await app.replaceText("Plus days", "7");
+  await app.pressButton("Calculate");
+
+  await expect(app.getText("simple interest")).toBeVisible();
+  await app.inspectScreen("deposits-fd-shortest");
+});
+
+test("Post office time deposit", async ({ app }) => {
+  await openForm(app, "FD");
+  await app.selectOption("Post office");
+  await app.inspectScreen("deposits-time-deposit-form");
+
+  await app.pressButton("Calculate");
+
+  await expect(app.getText("₹1,38,570")).toBeVisible();
+  await app.inspectScreen("deposits-time-deposit-result");
+});
+
+test("PPF above its yearly limit", async ({ app }) => {
+  await openForm(app, "PPF");
+  await app.pressButton(/^When you deposit/);
+
+  await app.replaceText("Yearly deposit", "200000");
+
+  await expect(app.getText("PPF takes ₹500 to ₹1,50,000 a year")).toBeVisible();
+  await app.inspectScreen("deposits-ppf-invalid");
+});
+
+test("PPF from a passbook balance", async ({ app }) => {
+  await openForm(app, "PPF");
+  await app.replaceText("Term", "20");
+  await app.pressButton(/^Already running/);
+  await app.replaceText("Balance", "1000000");
+  await app.inspectScreen("deposits-ppf-passbook-form");
+
+  await app.selectDate("Start date", "2018-06-12");
+  await app.pressButton("Calculate");
+
+  await expect(app.getText("Matures 31 Mar 2039")).toBeVisible();
+  await app.inspectScreen("deposits-ppf-passbook-result");
+});
+
+test("Savings with a balance before the start date", async ({ app }) => {
+  await openForm(app, "Savings");
+  await app.pressButton(/^Already running/);
+  await app.replaceText("Balance", "250000");
+
+  await app.selectDate("Balance as of", "2026-12-09");
+
+  await expect(app.getControl("button", "Start on 9 Dec 2026")).toBeVisible();
+  await app.inspectScreen("deposits-savings-early-balance");
+});
+
+test("SCSS with an extension and a year's payouts", async ({ app }) => {
+  await openForm(app, "SCSS");
+  await app.replaceText("Term", "8");
+  await app.pressButton("Calculate");
+
+  await app.pressButton(/^(Year )?1\b/);
+
+  await expect(app.getText("1 Jul 2027")).toBeVisible();
+  await app.inspectScreen("deposits-scss-extended");
+});
