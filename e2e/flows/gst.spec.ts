@@ -2,7 +2,10 @@ import { expect } from "@playwright/test";
 
 import { test } from "../support/fixtures";
 
-test("acceptance 7: removing 18% from 1,180 leaves 1,000, with CGST and SGST of 90 each", async ({ app, page }) => {
+test("acceptance 7: removing 18% from 1,180 leaves 1,000, with CGST and SGST of 90 each", async ({
+  app,
+  page,
+}) => {
   await app.openApp();
   await app.pressButton("GST");
 

@@ -17,7 +17,9 @@ test("acceptance 4: 50,00,000 at 8.5% over 240 months has an EMI of 43,391", asy
   await expect(app.getText("₹43,391")).toBeVisible();
 });
 
-test("acceptance 5: a prepayment that reduces the tenure keeps the EMI and ends earlier", async ({ app }) => {
+test("acceptance 5: a prepayment that reduces the tenure keeps the EMI and ends earlier", async ({
+  app,
+}) => {
   await app.pressButton("Add prepayment");
   await app.replaceText("Prepayment amount", "5,00,000");
   await app.replaceText("Loan month", "24");
@@ -31,7 +33,9 @@ test("acceptance 5: a prepayment that reduces the tenure keeps the EMI and ends 
   await expect(app.getText("Your EMI becomes")).toBeHidden();
 });
 
-test("acceptance 6: a rate change to 9% at month 12 raises the EMI from month 13", async ({ app }) => {
+test("acceptance 6: a rate change to 9% at month 12 raises the EMI from month 13", async ({
+  app,
+}) => {
   await app.pressButton("Add rate change");
   await app.replaceText("New rate", "9");
   await app.replaceText("Loan month", "12");
@@ -42,7 +46,9 @@ test("acceptance 6: a rate change to 9% at month 12 raises the EMI from month 13
   await expect(app.getText("₹44,932 from month 13, Jan 2028")).toBeVisible();
 });
 
-test("acceptance 12: a tenure of 0 shows an inline error and disables Calculate", async ({ app }) => {
+test("acceptance 12: a tenure of 0 shows an inline error and disables Calculate", async ({
+  app,
+}) => {
   await app.replaceText("Tenure", "0");
 
   await expect(app.getText("Enter 1 to 480 months")).toBeVisible();

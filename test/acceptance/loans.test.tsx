@@ -34,7 +34,9 @@ it("acceptance 5: a prepayment that reduces the tenure keeps the EMI and ends ea
   expect(screen.getByText("₹43,391")).toBeOnTheScreen();
   expect(screen.queryByText("Your EMI becomes")).not.toBeOnTheScreen();
   expect(
-    screen.getByText("Your prepayment saves ₹14,57,301 in interest and ends the loan 45 months sooner."),
+    screen.getByText(
+      "Your prepayment saves ₹14,57,301 in interest and ends the loan 45 months sooner.",
+    ),
   ).toBeOnTheScreen();
 });
 

@@ -177,6 +177,17 @@ describe("rate changes", () => {
   });
 });
 
+describe("originalInterest", () => {
+  it("ignores prepayments and rate changes", () => {
+    const { result } = calculateHomeLoan({
+      prepayments: [buildPrepayment(1, 500_000)],
+      rateChanges: [buildRateChange(1, 9)],
+    });
+
+    expect(result.originalInterest).toEqual(matchRupees(5_413_879));
+  });
+});
+
 describe("prepaymentSavings", () => {
   it("compares with a loan that has the same rate changes", () => {
     const { result } = calculateHomeLoan({

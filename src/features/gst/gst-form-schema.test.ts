@@ -17,5 +17,7 @@ it("ignores customText while a slab is selected", () => {
 it("reports a custom rate above 50 on its field", () => {
   const { error } = gstFormSchema.safeParse(formatGstValues({ ...INPUT, rate: 51 }));
 
-  expect(error.issues).toMatchObject([{ path: ["rate", "customText"], message: "Enter 0% to 50%" }]);
+  expect(error.issues).toMatchObject([
+    { path: ["rate", "customText"], message: "Enter 0% to 50%" },
+  ]);
 });

@@ -1,6 +1,8 @@
 import type { LoanResult } from "@/domain/loans/calculate-loan";
 import { isRecurring } from "@/domain/loans/loan-events";
 import type { LoanInput } from "@/domain/loans/loan-input";
+import { roundToRupee } from "@/domain/money/rounding";
+import { formatRupees } from "@/shared/format/numbers";
 
 /** In rupees. A smaller difference in interest is not reported. */
 const MIN_INTEREST_CHANGE = 1;
@@ -45,4 +47,22 @@ export function findLoanEffect(
     interestChange,
     monthChange: result.totalMonths - tenureMonths,
   };
+}
+
+/** Splits the change in interest between its two causes. `null` unless both have an effect. */
+export function describeInterestSplit(result: LoanResult): string | null {
+  const savings = getRealSavings(result);
+  if (!savings) {
+    return null;
+  }
+  // Rounded terms make the displayed amounts add up.
+  const rateCost =
+    roundToRupee(result.totalInterest) +
+    roundToRupee(savings.interest) -
+    roundToRupee(result.originalInterest);
+  if (Math.abs(rateCost) < MIN_INTEREST_CHANGE) {
+    return null;
+  }
+  const rateEffect = `${rateCost > 0 ? "add" : "save"} ${formatRupees(Math.abs(rateCost))}`;
+  return `Rate changes ${rateEffect} in interest, and prepayments save ${formatRupees(savings.interest)}.`;
 }

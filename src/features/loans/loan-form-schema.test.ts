@@ -17,7 +17,12 @@ function listErrors(overrides) {
 }
 
 it("parses formatted values back to the input", () => {
-  const input = { ...LOAN, principal: 4_999_999.5, prepayments: [PREPAYMENT], rateChanges: [RATE_CHANGE] };
+  const input = {
+    ...LOAN,
+    principal: 4_999_999.5,
+    prepayments: [PREPAYMENT],
+    rateChanges: [RATE_CHANGE],
+  };
 
   expect(loanFormSchema.parse(formatLoanValues(input))).toEqual(input);
 });

@@ -43,6 +43,7 @@ export function GstFieldsCard(): ReactElement {
         label="Amount"
         hint={mode === "ADD" ? "Before GST" : "Including GST"}
         unit="rupees"
+        isCompact
       />
       <ChoiceField<number | string>
         name="rate.choice"

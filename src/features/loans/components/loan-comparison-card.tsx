@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/shared/components/card";
 import { Table } from "@/shared/components/table/table";
+import { Text } from "@/shared/components/text";
 import { formatMonth } from "@/shared/format/dates";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 
+import { describeInterestSplit } from "../loan-effect";
 import type { LoanResultProps } from "./loan-result-props";
 
 const COLUMNS = ["Loan", "Original", "Revised"];
@@ -17,6 +19,7 @@ export function LoanComparisonCard({ input, result }: LoanResultProps): ReactEle
   const endMonths = [result.originalEndMonth, result.revisedEndMonth];
   const monthCounts = [input.tenureMonths, result.totalMonths];
   const interestTotals = [result.originalInterest, result.totalInterest];
+  const interestSplit = describeInterestSplit(result);
   return (
     <Card title="What changes">
       <Table
@@ -27,6 +30,11 @@ export function LoanComparisonCard({ input, result }: LoanResultProps): ReactEle
           { cells: ["Interest", ...interestTotals.map(formatRupees)] },
         ]}
       />
+      {interestSplit !== null && (
+        <Text variant="caption" color="$textMuted">
+          {interestSplit}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { calculateValidLoan } from "@/domain/accounts/build-ledger";
 import type { CalculationOf } from "@/domain/accounts/calculation";
 import type { LoanType } from "@/domain/calculator-type";
-import { calculateLoan } from "@/domain/loans/calculate-loan";
 import { CalculatorResultScreen } from "@/features/accounts";
 import { Hero } from "@/shared/components/hero";
 
@@ -18,11 +18,7 @@ interface LoanResultScreenProps {
 
 export function LoanResultScreen({ calculation }: LoanResultScreenProps): ReactElement {
   const { type, input } = calculation;
-  const outcome = calculateLoan(input);
-  if (!outcome.isValid) {
-    throw new Error(`No result for a loan with issues=${JSON.stringify(outcome.issues)}`);
-  }
-  const { result } = outcome;
+  const result = calculateValidLoan(input);
   return (
     <CalculatorResultScreen
       calculation={calculation}
