@@ -33,7 +33,7 @@ test("HRA for two periods, one with the largest amounts", async ({ app }) => {
 test("HRA periods of more than a year", async ({ app }) => {
   await app.pressButton("Add a raise or a move");
 
-  await app.replaceText("Rented for", "8");
+  await app.replaceText("Months rented", "8");
 
   await expect(app.getControl("button", "Calculate")).toBeDisabled();
   await app.inspectScreen("hra-form-invalid");

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 
 import type { TaxInput } from "@/domain/income-tax/tax-input";
+import { Badge } from "@/shared/components/badge";
+import { Column, Row } from "@/shared/components/stack";
 import { formatRupees } from "@/shared/format/numbers";
 import { NumberField } from "@/shared/forms/number-field";
 
@@ -14,21 +16,25 @@ interface DeductionFieldProps {
   readonly cap?: number;
 }
 
-function describeCap(amount: number, cap: number): string {
-  return amount > cap ? `Only ${formatRupees(cap)} counts` : `Up to ${formatRupees(cap)}`;
-}
-
-/** An amount above `cap` is valid; the hint then says how much of it counts. */
+/** An amount above `cap` is valid; the field then says how much of it counts. */
 export function DeductionField({ deductionKey, cap }: DeductionFieldProps): ReactElement {
   const name = `oldDeductions.${deductionKey}` as const;
   const amount = readAmount(useTaxValue(name)) ?? 0;
   const sectionName = formatSectionName(deductionKey, useSelectedRules());
   return (
-    <NumberField
-      name={name}
-      label={DEDUCTION_LABELS[deductionKey]}
-      hint={cap === undefined ? sectionName : `${sectionName}\n${describeCap(amount, cap)}`}
-      unit="rupees"
-    />
+    <Column gap="$1">
+      <NumberField
+        name={name}
+        label={DEDUCTION_LABELS[deductionKey]}
+        hint={cap === undefined ? sectionName : `${sectionName}\nUp to ${formatRupees(cap)}`}
+        unit="rupees"
+        isCompact
+      />
+      {cap !== undefined && amount > cap && (
+        <Row justifyContent="flex-end" aria-live="polite">
+          <Badge tone="warning" label={`Only ${formatRupees(cap)} counts`} />
+        </Row>
+      )}
+    </Column>
   );
 }

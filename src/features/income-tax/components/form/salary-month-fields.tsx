@@ -111,7 +111,9 @@ export function SalaryMonthFields({
   const enteredMonthCount = countEnteredMonths(salaries);
   const projectedTexts = projectMonthlySalary(salaries).map(formatAmountText);
   const hasSalary = enteredMonthCount > 0;
-  const [activeOffset, setActiveOffset] = useState(enteredMonthCount - 1);
+  const [activeOffset, setActiveOffset] = useState(
+    focusedMonth ? months.indexOf(focusedMonth) : enteredMonthCount - 1,
+  );
 
   return (
     <Column gap={6}>

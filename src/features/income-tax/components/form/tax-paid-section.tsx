@@ -58,7 +58,7 @@ function SalaryTdsFields(): ReactElement {
       <NumberField
         name="taxPaid.salaryTds"
         label="TDS on salary"
-        hint="Total since April. Enter 0 if none was deducted"
+        hint="Since April; 0 if none"
         unit="rupees"
         onEdit={resetSavedMonth}
       />

@@ -31,7 +31,7 @@ function HraPeriodFields({ path }: { readonly path: string }): ReactElement {
       <NumberField name={`${path}.monthlyBasicPlusDa`} label="Monthly basic + DA" unit="rupees" />
       <NumberField name={`${path}.monthlyHra`} label="Monthly HRA" unit="rupees" />
       <NumberField name={`${path}.monthlyRent`} label="Monthly rent" unit="rupees" />
-      <NumberField name={`${path}.monthCount`} label="Rented for" unit="months" />
+      <NumberField name={`${path}.monthCount`} label="Months rented" unit="months" />
       <ChoiceField
         name={`${path}.city`}
         label="City"

@@ -97,7 +97,8 @@ export function InvestMoreCard({ input, plan }: TaxResultProps): ReactElement {
       <ValueRow label="Old regime tax saved if filled" value={formatRupees(oldRegimeSaving)} />
       {breakEvenDeduction !== null && (
         <ValueRow
-          label="Further deductions for the old regime to win"
+          label="For the old regime to win"
+          note="Further deductions of any kind"
           value={formatRupees(breakEvenDeduction)}
         />
       )}

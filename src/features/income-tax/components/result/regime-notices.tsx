@@ -25,6 +25,14 @@ export function RegimeChoiceNotice({ input, plan }: TaxResultProps): ReactElemen
   if (switchingSaving === 0) {
     return null;
   }
+  if (!canChooseOldRegime) {
+    return (
+      <Notice icon="swap-horizontal">
+        You are on the old regime, which costs <Strong>{formatRupees(switchingSaving)}</Strong> more
+        for this year. The return was due by {dueDate}.
+      </Notice>
+    );
+  }
   return (
     <Notice tone="success" icon="swap-horizontal">
       You are on the {input.currentRegime} regime. Switch to the {tax.cheaperRegime} one in your
