@@ -2,37 +2,37 @@ import { expect } from "@playwright/test";
 
 import { test } from "../support/fixtures";
 
-const DEFAULT_HEADLINES = {
-  Savings: "₹2,94,881",
-  FD: "₹1,36,354",
-  RD: "₹3,52,627",
-  PPF: "₹40,68,209",
-  Sukanya: "₹71,82,127",
-  SCSS: "₹30,750",
-  MIS: "₹3,083",
-  NSC: "₹1,44,903",
-  KVP: "₹2,00,000",
-};
+const DEFAULT_RESULTS = [
+  { slug: "savings", name: "Savings account", headline: "₹2,94,881" },
+  { slug: "fd", name: "Fixed deposit", headline: "₹1,36,354" },
+  { slug: "rd", name: "Recurring deposit", headline: "₹3,52,627" },
+  { slug: "ppf", name: "PPF", headline: "₹40,68,209" },
+  { slug: "ssy", name: "Sukanya Samriddhi", headline: "₹71,82,127" },
+  { slug: "scss", name: "SCSS", headline: "₹30,750" },
+  { slug: "mis", name: "Monthly Income Scheme", headline: "₹3,083" },
+  { slug: "nsc", name: "NSC", headline: "₹1,44,903" },
+  { slug: "kvp", name: "KVP", headline: "₹2,00,000" },
+];
 
 async function openForm(app, calculatorName) {
   await app.openApp();
   await app.pressButton(calculatorName);
 }
 
-for (const [name, headline] of Object.entries(DEFAULT_HEADLINES)) {
+for (const { slug, name, headline } of DEFAULT_RESULTS) {
   test(`${name} with its defaults`, async ({ app }) => {
     await openForm(app, name);
-    await app.inspectScreen(`deposits-${name.toLowerCase()}-form`);
+    await app.inspectScreen(`deposits-${slug}-form`);
 
     await app.pressButton("Calculate");
 
     await expect(app.getText(headline).first()).toBeVisible();
-    await app.inspectScreen(`deposits-${name.toLowerCase()}-result`);
+    await app.inspectScreen(`deposits-${slug}-result`);
   });
 }
 
 test("FD with the largest monthly payout", async ({ app }) => {
-  await openForm(app, "FD");
+  await openForm(app, "Fixed deposit");
   await app.replaceText("Deposit", "10000000000");
   await app.replaceText("Interest rate", "50");
   await app.replaceText("Plus months", "11");
@@ -48,7 +48,7 @@ test("FD with the largest monthly payout", async ({ app }) => {
 });
 
 test("FD with the shortest term", async ({ app }) => {
-  await openForm(app, "FD");
+  await openForm(app, "Fixed deposit");
   await app.replaceText("Term", "0");
   await app.inspectScreen("deposits-fd-invalid-term");
 
@@ -60,7 +60,7 @@ test("FD with the shortest term", async ({ app }) => {
 });
 
 test("Post office time deposit", async ({ app }) => {
-  await openForm(app, "FD");
+  await openForm(app, "Fixed deposit");
   await app.selectOption("Post office");
   await app.inspectScreen("deposits-time-deposit-form");
 
@@ -95,7 +95,7 @@ test("PPF from a passbook balance", async ({ app }) => {
 });
 
 test("Savings with a balance before the start date", async ({ app }) => {
-  await openForm(app, "Savings");
+  await openForm(app, "Savings account");
   await app.pressButton(/^Already running/);
   await app.replaceText("Balance", "250000");
 

@@ -33,19 +33,16 @@ export function RateEditSheet({
   const getPresetRate = usePresetRates();
   const presetRate = getPresetRate(rateKey);
   const bundledRate = resolvePresetRate(rateKey, [], today);
-  const { name } = RATE_CATALOGUE[rateKey];
 
   async function saveRate({ rate }: z.output<typeof rateFormSchema>): Promise<void> {
     if (await attemptWrite(saveRateEdit({ scheme: rateKey, rate, asOf: today }))) {
       onClose();
-      showToast(`${name} set to ${formatPercent(rate)}`);
     }
   }
 
   const reset = useExclusiveAction(async () => {
     if (await attemptWrite(resetRates([rateKey]), RESET_FAILURE_MESSAGE)) {
       onClose();
-      showToast(`${name} reset to ${formatPercent(bundledRate.rate)}`);
     }
   });
   const resetAction = {
@@ -55,7 +52,7 @@ export function RateEditSheet({
 
   return (
     <FormSheet
-      title={name}
+      title={RATE_CATALOGUE[rateKey].name}
       schema={rateFormSchema}
       defaultValues={{ rate: String(presetRate.rate) }}
       submitLabel="Save"

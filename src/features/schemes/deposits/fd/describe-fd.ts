@@ -12,9 +12,9 @@ export const PAYOUT_LABELS: Record<FdInput["payout"], string> = {
 };
 
 export const COMPOUNDING_LABELS: Record<FdInput["compounding"], string> = {
-  monthly: "Every month",
-  quarterly: "Every quarter",
-  yearly: "Every year",
+  monthly: "Month",
+  quarterly: "Quarter",
+  yearly: "Year",
 };
 
 /** The term in the units that were entered: "1 year 10 days", "444 days". */
@@ -26,8 +26,9 @@ function formatTerm({ tenureYears, tenureMonths, tenureDays }: FdInput): string 
 }
 
 function describeCompounding(input: FdInput): Figure {
-  const value = hasSimpleInterest(input) ? "None" : COMPOUNDING_LABELS[input.compounding];
-  return { label: "Compounding", value };
+  return hasSimpleInterest(input)
+    ? { label: "Interest", value: "Simple" }
+    : { label: "Compounded every", value: COMPOUNDING_LABELS[input.compounding] };
 }
 
 export function describeFd(input: FdInput, result: FdResult): SchemeDescription {

@@ -12,9 +12,9 @@ import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
+import { COMPOUNDING_LABELS, PAYOUT_LABELS } from "./describe-fd";
 import { PrincipalField, ProviderField } from "../components/deposit-fields";
 import { SyncedRateField } from "../components/synced-rate-field";
-import { COMPOUNDING_LABELS, PAYOUT_LABELS } from "./describe-fd";
 
 const { bank, postOffice, taxSaverYears } = DEPOSIT_RULES.fd;
 
@@ -58,12 +58,7 @@ function BankOptionsCard(): ReactElement {
       >
         <ChoiceField name="payout" label="Interest paid" options={PAYOUT_OPTIONS} />
         {isCumulative && (
-          <ChoiceField
-            name="compounding"
-            label="Compounding"
-            options={COMPOUNDING_OPTIONS}
-            appearance="chips"
-          />
+          <ChoiceField name="compounding" label="Compounded every" options={COMPOUNDING_OPTIONS} />
         )}
         <ToggleField
           name="isTaxSaver"

@@ -5,7 +5,7 @@ import { pressButton, replaceText, saveAsAccount, selectOption } from "@test/use
 
 async function renderFdForm() {
   const user = await renderApp();
-  await pressButton(user, "FD");
+  await pressButton(user, "Fixed deposit");
   return user;
 }
 

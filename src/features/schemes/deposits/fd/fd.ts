@@ -1,10 +1,10 @@
 import { calculateFd, type FdResult } from "@/domain/schemes/deposits/fd";
 
-import type { SchemeDefinition } from "../../scheme-definition";
 import { describeFd } from "./describe-fd";
 import { fdFormSchema, formatFdValues, type FdValues } from "./fd-form";
 import { FdFormFields } from "./fd-form-fields";
 import { FdResultSections } from "./fd-result-sections";
+import type { SchemeDefinition } from "../../scheme-definition";
 
 export const fdDefinition: SchemeDefinition<"FD", FdValues, FdResult> = {
   type: "FD",

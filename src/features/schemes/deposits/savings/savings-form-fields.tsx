@@ -21,7 +21,7 @@ function InitialDepositField(): ReactElement {
     <NumberField
       name="initialDeposit"
       label="Opening deposit"
-      hint={balance ? "Replaced by your balance below" : undefined}
+      hint={balance ? "Replaced by your balance" : undefined}
       unit="rupees"
       placeholder="0"
       slider={INITIAL_DEPOSIT_SLIDER}

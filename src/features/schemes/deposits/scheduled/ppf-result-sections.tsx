@@ -6,8 +6,8 @@ import { Strong } from "@/shared/components/text";
 import { formatDate } from "@/shared/format/dates";
 import { formatPercent, formatRupees } from "@/shared/format/numbers";
 
-import type { SchemeResultProps } from "../../scheme-definition";
 import { ScheduledSections } from "./scheduled-sections";
+import type { SchemeResultProps } from "../../scheme-definition";
 
 export function PpfResultSections({
   input,

@@ -37,7 +37,7 @@ describe("with yearlyAmount", () => {
 it("opens with the yearly maximum by 5 April", async () => {
   await renderPpfForm();
 
-  expect(screen.getByText("Every April, by the 5th, from 5 Apr 2027")).toBeOnTheScreen();
+  expect(screen.getByText(/^Every April, by the 5th\sFirst on 5 Apr 2027/)).toBeOnTheScreen();
   expect(screen.getByText("₹40,68,209")).toBeOnTheScreen();
 });
 

@@ -7,7 +7,10 @@ import { roundUpToYearlyDeposit } from "@/domain/schemes/deposits/deposit-limits
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
 import { calculatePpf, type PpfInput, type PpfResult } from "@/domain/schemes/deposits/ppf";
 import { Card, ListCard } from "@/shared/components/card";
+import { Notice } from "@/shared/components/notice";
+import { Strong } from "@/shared/components/text";
 import { formatDate } from "@/shared/format/dates";
+import { formatRupees } from "@/shared/format/numbers";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
 import { PassbookSection } from "../../components/passbook-section";
@@ -82,9 +85,15 @@ function ExtensionDepositsField(): ReactElement | null {
   );
 }
 
-function PpfFormFields(): ReactElement {
+function PpfFormFields({ yearlyAmount }: Pick<DefaultsContext, "yearlyAmount">): ReactElement {
   return (
     <>
+      {yearlyAmount !== undefined && (
+        <Notice tone="success" icon="scale-balance">
+          You have <Strong>{formatRupees(yearlyAmount)}</Strong> left under 80C. Deposit it by 31
+          March to count this year.
+        </Notice>
+      )}
       <Card>
         <ScheduledDepositFields rules={RULES} />
         <DepositRateField rateKey="PPF" />

@@ -26,8 +26,8 @@ export function ScheduledSections({
       <OpeningBalanceNotice balance={input.passbookBalance} />
       <GrowthSections result={result} isByFinancialYear />
       <TaxNote>
-        The interest and the maturity amount are tax-free. Deposits count towards your 80C limit in
-        the old regime.
+        Interest and the maturity amount are tax-free. Deposits count towards your 80C limit in the
+        old regime.
       </TaxNote>
     </>
   );

@@ -14,7 +14,6 @@ import { NumberField } from "@/shared/forms/number-field";
 import { PassbookSection } from "../../components/passbook-section";
 import type { SchemeDefinition, SchemeResultProps } from "../../scheme-definition";
 import { checkRunningAccount } from "../check-running-account";
-import { DepositRateField } from "../components/deposit-fields";
 import { describeScheduledDeposit } from "./describe-scheduled";
 import { ScheduledDepositFields, ScheduledStartDateField } from "./scheduled-fields";
 import {
@@ -24,6 +23,7 @@ import {
 } from "./scheduled-form";
 import { ScheduledSections } from "./scheduled-sections";
 import { TimingSection } from "./timing-section";
+import { DepositRateField } from "../components/deposit-fields";
 
 const RULES = DEPOSIT_RULES.ssy;
 const AGE_SLIDER = { min: 0, max: RULES.maxGirlAge, step: 1 };
@@ -71,7 +71,7 @@ function SsyResultSections({
     <>
       <Notice tone="success" icon="human-female-girl">
         You deposit for {RULES.depositYears} years, and she gets the money at about{" "}
-        <Strong>age {result.girlAgeAtMaturity}</Strong>. This assumes the rate stays at{" "}
+        <Strong>age {result.girlAgeAtMaturity}</Strong>, if the rate stays at{" "}
         {formatPercent(input.annualRate)}.
       </Notice>
       {!input.isExistingAccount && result.ledger.openingDate !== input.startDate && (

@@ -34,7 +34,7 @@ export function TimingSection({ cutoffDay }: { readonly cutoffDay: number }): Re
   return (
     <FoldedSection
       title="When you deposit"
-      summary={`${formatTiming(timingInput)}, from ${formatDate(buildDate(firstMonthIndex, day))}`}
+      summary={`${formatTiming(timingInput)}\nFirst on ${formatDate(buildDate(firstMonthIndex, day))}`}
       icon="calendar-check-outline"
       tone="success"
       fieldNames={FIELD_NAMES}
