@@ -24,7 +24,7 @@ describe("describeDeadline", () => {
     const deadline = getFilingDeadline("2026-27", "RETURN");
 
     expect(describeDeadline(deadline, { ...CONTEXT, hasDateTile: false })).toBe(
-      "31 Jul 2027 · In 203 days",
+      "31 Jul 2027\nIn 203 days",
     );
   });
 });

@@ -12,7 +12,7 @@ import {
 interface RowContext {
   readonly today: IsoDate;
   readonly selectedYear: FinancialYear;
-  /** False when the row has no room for its date tile. */
+  /** False with large text, where the row has no room for its date tile. */
   readonly hasDateTile: boolean;
   /** Replaces the countdown, so that a toggle adds no line to the row. */
   readonly scheduleText: string | null;
@@ -82,7 +82,7 @@ export function describeDeadline(deadline: Deadline, context: RowContext): strin
     context.scheduleText ?? describeTimeLeft(deadline, context.today),
   ]
     .filter(Boolean)
-    .join(" · ");
+    .join(context.hasDateTile ? " · " : "\n");
   return [timing, describeExtension(deadline), describeFee(deadline, context.today)]
     .filter(Boolean)
     .join("\n");

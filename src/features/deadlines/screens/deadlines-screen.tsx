@@ -4,8 +4,6 @@ import { hasEnabledReminder } from "@/core/reminders/deadline-reminders";
 import { useReminderStore } from "@/core/stores/reminder-store";
 import { useSettingsStore } from "@/core/stores/settings-store";
 import type { Deadline } from "@/domain/income-tax/deadlines";
-import { TAX_YEARS } from "@/domain/income-tax/tax-rules";
-import { ChipGroup } from "@/shared/components/chip-group";
 import { TabScreen } from "@/shared/components/tab-screen";
 import { Text } from "@/shared/components/text";
 
@@ -16,12 +14,8 @@ import { NoDeadlineHero } from "../components/no-deadline-hero";
 import { NotificationNotice } from "../components/notification-notice";
 import { OutdatedYearsNotice } from "../components/outdated-years-notice";
 import { SalaryReminderSection } from "../components/salary-reminder-section";
+import { YearChips } from "../components/year-chips";
 import { useYearDeadlines } from "../hooks/use-year-deadlines";
-
-const YEAR_OPTIONS = TAX_YEARS.map((fy, index) => ({
-  value: fy,
-  label: index === 0 ? `FY ${fy}` : fy,
-}));
 
 function useHasEnabledToggle(deadlines: readonly Deadline[]): boolean {
   const { reminders } = useReminderStore();
@@ -35,12 +29,7 @@ export function DeadlinesScreen(): ReactElement {
 
   return (
     <TabScreen title="Tax deadlines">
-      <ChipGroup
-        label="Financial year"
-        options={YEAR_OPTIONS}
-        value={selectedYear}
-        onChange={selectYear}
-      />
+      <YearChips selectedYear={selectedYear} onSelectYear={selectYear} />
       <OutdatedYearsNotice />
       {upcomingDeadlines.length > 0 ? (
         <NextDeadlineHero deadline={upcomingDeadlines[0]} selectedYear={selectedYear} />
