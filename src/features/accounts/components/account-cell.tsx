@@ -49,13 +49,15 @@ export function AccountCell({
         isOpen={isSwipedOpen}
         onOpenChange={(isOpen) => onSwipe(isOpen ? account.id : null)}
         onDelete={deleteAccount}
-      >
-        <AccountRow
-          account={account}
-          onOpenMenu={() => onOpenMenu(account.id)}
-          onDelete={deleteAccount}
-        />
-      </SwipeToDelete>
+        renderRow={(isDisplaced) => (
+          <AccountRow
+            account={account}
+            isDisabled={isDisplaced}
+            onOpenMenu={() => onOpenMenu(account.id)}
+            onDelete={deleteAccount}
+          />
+        )}
+      />
     </Column>
   );
 }

@@ -22,6 +22,14 @@ const MIN_WIDTH_WITH_TILE = 340;
 /** "₹9,99,99,999". A longer amount moves below the name. */
 const MAX_INLINE_AMOUNT_LENGTH = 12;
 
+const ONE_LINE_LAYOUT = {
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignItems: "baseline",
+  columnGap: "$2",
+} as const;
+const RIGHT_ALIGNED_LAYOUT = { alignItems: "flex-end", gap: "$half" } as const;
+
 const DELETE_ACTION = { name: "delete", label: "Delete" };
 
 function KeyFigure({
@@ -33,7 +41,7 @@ function KeyFigure({
 }): ReactElement {
   const { cardContentWidth } = useLayout();
   return (
-    <Column alignItems={isStacked ? "flex-start" : "flex-end"} gap="$half">
+    <Column {...(isStacked ? ONE_LINE_LAYOUT : RIGHT_ALIGNED_LAYOUT)}>
       <FittedText size="body" weight="semibold" maxWidth={cardContentWidth - TOUCH_TARGET}>
         {figure.value}
       </FittedText>
@@ -46,11 +54,17 @@ function KeyFigure({
 
 interface AccountRowProps {
   readonly account: Account;
+  readonly isDisabled: boolean;
   readonly onOpenMenu: () => void;
   readonly onDelete: () => void;
 }
 
-export function AccountRow({ account, onOpenMenu, onDelete }: AccountRowProps): ReactElement {
+export function AccountRow({
+  account,
+  isDisabled,
+  onOpenMenu,
+  onDelete,
+}: AccountRowProps): ReactElement {
   const navigation = useStackNavigation();
   const { contentWidth, fontScale, isLargeText } = useLayout();
   const { id, type, name, isPlan } = account;
@@ -63,6 +77,7 @@ export function AccountRow({ account, onOpenMenu, onDelete }: AccountRowProps): 
     <Row backgroundColor="$surface">
       <Touchable
         aria-label={`${name}${isPlan ? ", plan" : ""}, ${figure.label} ${figure.value}, ${lastUpdate}`}
+        disabled={isDisabled}
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) {
@@ -91,7 +106,12 @@ export function AccountRow({ account, onOpenMenu, onDelete }: AccountRowProps): 
           </Details>
         </Row>
       </Touchable>
-      <IconButton icon="dots-vertical" label={`Options for ${name}`} onPress={onOpenMenu} />
+      <IconButton
+        icon="dots-vertical"
+        label={`Options for ${name}`}
+        isDisabled={isDisabled}
+        onPress={onOpenMenu}
+      />
     </Row>
   );
 }

@@ -2,10 +2,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Animated, Pressable, StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { FittedText } from "@/shared/components/fitted-text";
 import { Icon } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/stack";
-import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { SPACE } from "@/shared/theme/metrics";
 import { useLayout } from "@/shared/theme/use-layout";
 
 const BUTTON_WIDTH = 76;
@@ -23,9 +24,14 @@ function DeleteButton({ onPress }: { readonly onPress: () => void }): ReactEleme
         style={{ width: BUTTON_WIDTH, height: "100%", alignItems: "center" }}
       >
         <Icon name="trash-can-outline" color="onPrimary" size={22} />
-        <Text variant="caption" weight="medium" color="$onPrimary" allowFontScaling={false}>
+        <FittedText
+          size="caption"
+          weight="semibold"
+          color="onPrimary"
+          maxWidth={BUTTON_WIDTH - SPACE[4]}
+        >
           Delete
-        </Text>
+        </FittedText>
       </Touchable>
     </Row>
   );
@@ -37,8 +43,8 @@ interface SwipeToDeleteProps {
   readonly isOpen: boolean;
   readonly onOpenChange: (isOpen: boolean) => void;
   readonly onDelete: () => void;
-  /** Must be opaque, because it covers the button. */
-  readonly children: ReactNode;
+  /** The row must be opaque, and ignore presses while `isDisplaced`. */
+  readonly renderRow: (isDisplaced: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -46,7 +52,7 @@ export function SwipeToDelete({
   isOpen,
   onOpenChange,
   onDelete,
-  children,
+  renderRow,
 }: SwipeToDeleteProps): ReactElement {
   const { contentWidth } = useLayout();
   const restOffset = isOpen ? -BUTTON_WIDTH : 0;
@@ -54,6 +60,7 @@ export function SwipeToDelete({
   const [phase, setPhase] = useState<"closed" | "dragging" | "released">(
     isOpen ? "released" : "closed",
   );
+  const isDisplaced = phase !== "closed";
 
   useEffect(() => {
     if (phase !== "released") {
@@ -91,12 +98,12 @@ export function SwipeToDelete({
     });
 
   return (
-    <Column>
-      {phase !== "closed" && <DeleteButton onPress={onDelete} />}
+    <Column position="relative">
+      {isDisplaced && <DeleteButton onPress={onDelete} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
-          {phase !== "closed" && (
+          {renderRow(isDisplaced)}
+          {isDisplaced && (
             <Pressable
               accessible={false}
               tabIndex={-1}

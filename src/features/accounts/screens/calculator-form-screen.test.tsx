@@ -1,16 +1,17 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { createFakeServices } from "@test/fakes/fake-services";
 import { renderApp } from "@test/render-app";
 import { pressButton, replaceText, saveAsAccount } from "@test/user-actions";
 
-async function renderNscForm() {
-  const user = await renderApp();
+async function renderNscForm(services) {
+  const user = await renderApp(services);
   await pressButton(user, "NSC");
   return user;
 }
 
-async function renderSavedNscForm() {
-  const user = await renderNscForm();
+async function renderSavedNscForm(services) {
+  const user = await renderNscForm(services);
   await pressButton(user, "Calculate");
   await saveAsAccount(user, "Certificate");
   await pressButton(user, "Back");
@@ -48,6 +49,19 @@ it("asks before leaving a saved account with unsaved edits", async () => {
   await pressButton(user, "Back");
 
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+it("uncovers the edited form to ask when a notification tap would close it", async () => {
+  const services = createFakeServices();
+  const user = await renderSavedNscForm(services);
+  await replaceText(user, "Deposit", "200000");
+  await pressButton(user, "Calculate");
+
+  await act(async () => services.scheduler.emitTap("deadline:2026-27-RETURN:0"));
+
+  expect(screen.getByLabelText("Deposit")).toHaveDisplayValue("2,00,000");
+  await pressButton(user, "Discard");
+  expect(screen.getByRole("tab", { name: "Deadlines" })).toBeSelected();
 });
 
 it("leaves without asking once the edits are saved", async () => {

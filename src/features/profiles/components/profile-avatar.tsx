@@ -8,6 +8,7 @@ import { Text } from "@/shared/components/text";
 import { getProfileInitial } from "../profile-initial";
 
 const AVATAR_COLORS = ["$primary", "$accent", "$success", "$warning", "$danger"] as const;
+const INITIAL_SCALE = 0.44;
 
 interface ProfileAvatarProps {
   readonly profile: Profile;
@@ -29,7 +30,13 @@ export function ProfileAvatar({ profile, size = 40 }: ProfileAvatarProps): React
       borderRadius="$pill"
       backgroundColor={AVATAR_COLORS[profileIndex % AVATAR_COLORS.length]}
     >
-      <Text weight="semibold" color="$onPrimary" allowFontScaling={false}>
+      <Text
+        weight="semibold"
+        color="$onPrimary"
+        fontSize={Math.round(size * INITIAL_SCALE)}
+        lineHeight={size}
+        allowFontScaling={false}
+      >
         {getProfileInitial(profile.name)}
       </Text>
     </Column>
