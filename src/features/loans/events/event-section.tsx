@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { get, useController, useWatch, type FieldValues } from "react-hook-form";
+import { useController, useWatch, type FieldError, type FieldValues } from "react-hook-form";
 
 import type { LoanFormValues } from "../loan-form-schema";
 import type { EventDefinition, EventRow } from "./event-definition";
@@ -21,6 +21,9 @@ export function EventSection<Row extends EventRow, Values extends FieldValues>({
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const [recentIndex, setRecentIndex] = useState<number | null>(null);
   const rows: readonly Row[] = field.value;
+  const rowErrors: readonly (FieldError | undefined)[] = Array.isArray(fieldState.error)
+    ? fieldState.error
+    : [];
 
   function handleChange(nextRows: readonly Row[]): void {
     const isRemoval = nextRows.length < rows.length;
@@ -34,7 +37,7 @@ export function EventSection<Row extends EventRow, Values extends FieldValues>({
       <EventListCard
         definition={definition}
         rows={rows}
-        errors={rows.map((_, index) => get(fieldState, `error.${index}.message`))}
+        errors={rows.map((_, index) => rowErrors[index]?.message)}
         recentIndex={recentIndex}
         startMonth={startMonth}
         canAddRow={canAddRow}
