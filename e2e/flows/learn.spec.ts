@@ -3,10 +3,17 @@ import { expect } from "@playwright/test";
 import { test } from "../support/fixtures";
 
 async function openLearnOffline(app) {
+  // A phone has its images in the app bundle, so the local server keeps supplying them offline.
+  await app.page.route("/assets/**", async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await app.openApp();
   await app.openTab("Learn");
   await app.page.context().setOffline(true);
 }
+
+// An image request can still be in flight when a test ends.
+test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
 
 test("acceptance 11: offline, Learn shows its notice and a calculator still works", async ({
   app,

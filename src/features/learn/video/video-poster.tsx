@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { CalculatorType } from "@/domain/calculator-type";
 import { CALCULATORS } from "@/shared/catalogue/calculators";
 import { Icon } from "@/shared/components/icon";
-import { Column } from "@/shared/components/stack";
+import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 
@@ -22,20 +22,20 @@ export function VideoPoster({ type, onPress }: VideoPosterProps): ReactElement {
   const isSearch = "searchQuery" in video;
   return (
     <Touchable onPress={onPress}>
-      <VideoFrame minHeight={videoHeight} justifyContent="space-between" gap="$4" padding="$5">
-        <Column position="absolute" top="$2" right="$3">
-          <Icon name={CALCULATORS[type].icon} color="heroSubtle" size={132} />
-        </Column>
-        <Column
-          width={56}
-          height={56}
-          alignItems="center"
-          justifyContent="center"
-          borderRadius="$pill"
-          backgroundColor="$onHeroAccent"
-        >
-          <Icon name={isSearch ? "magnify" : "play"} color="hero" size={32} />
-        </Column>
+      <VideoFrame minHeight={videoHeight} justifyContent="space-between" padding="$5">
+        <Row alignItems="flex-start" justifyContent="space-between">
+          <Column
+            width={56}
+            height={56}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius="$pill"
+            backgroundColor="$onHeroAccent"
+          >
+            <Icon name={isSearch ? "magnify" : "play"} color="hero" size={32} />
+          </Column>
+          <Icon name={CALCULATORS[type].icon} color="heroSubtle" size={108} />
+        </Row>
         <Column gap="$half">
           <Text variant="subtitle" color="$onHero">
             {isSearch ? "Search for a video" : "Play the video"}

@@ -10,6 +10,9 @@ import { Text } from "@/shared/components/text";
 import { showErrorToast, showToast } from "@/shared/components/toast-store";
 import type { Figure } from "@/shared/format/figure";
 
+// On a phone, Tamagui discards `userSelect` as a prop and passes it through in `style`.
+const SELECTABLE_TEXT = { userSelect: "text" } as const;
+
 interface CopyMessageSheetProps {
   readonly address: string;
   readonly draft: MailDraft;
@@ -31,7 +34,7 @@ function MailField({ label, value }: Figure): ReactElement {
       <Text variant="caption" color="$textMuted">
         {label}
       </Text>
-      <Text userSelect="text">{value}</Text>
+      <Text style={SELECTABLE_TEXT}>{value}</Text>
     </Column>
   );
 }
