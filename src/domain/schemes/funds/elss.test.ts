@@ -69,4 +69,12 @@ describe("calculateElss", () => {
 
     expect(calculateElss({ ...ONE_TIME_INPUT, passbookBalance }).gainsTax.totalTax).toBe(0);
   });
+
+  it("counts a balance dated startDate as cost", () => {
+    const passbookBalance = { amount: 5_00_000, date: MONTHLY_INPUT.startDate };
+
+    expect(calculateElss({ ...MONTHLY_INPUT, annualRate: 0, passbookBalance }).gainsTax.gain).toBe(
+      0,
+    );
+  });
 });

@@ -78,8 +78,12 @@ export function calculateElss(input: ElssInput): ElssResult {
   // A passbook balance includes past gains, so the cost of the units needs the whole schedule.
   const schedule = buildElssLedger({ ...input, passbookBalance: null });
   const instalments = schedule.entries.filter((entry) => entry.contribution > 0);
-  const gain = result.finalBalance - sumEntries(instalments).contribution;
-  const gainsTax = calculateGainsTax(gain, result.endDate);
+  // A balance dated `startDate` has earned nothing since, so all of it counts as cost.
+  const cost =
+    input.passbookBalance?.date === input.startDate
+      ? result.totalPaidIn
+      : sumEntries(instalments).contribution;
+  const gainsTax = calculateGainsTax(result.finalBalance - cost, result.endDate);
   const yearlyInvestment = input.amount * (input.frequency === "MONTHLY" ? MONTHS_PER_YEAR : 1);
   const { lockInYears } = FUND_RULES.elss;
   return {

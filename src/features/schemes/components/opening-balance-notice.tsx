@@ -16,7 +16,7 @@ export function OpeningBalanceNotice({ balance }: OpeningBalanceNoticeProps): Re
     balance && (
       <Notice icon="book-open-outline">
         These figures start from your <Strong>{formatRupees(balance.amount)}</Strong> on{" "}
-        {formatDate(balance.date)}, and count it as money you put in.
+        {formatDate(balance.date)}, and count it as money paid in.
       </Notice>
     )
   );

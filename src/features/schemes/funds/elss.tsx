@@ -103,7 +103,7 @@ function ElssFormFields(): ReactElement {
         <NumberField name="amount" unit="rupees" {...amountField} />
         <TermFields rateKey="EQUITY_FUND" yearsSlider={YEARS_SLIDER} />
       </Card>
-      <OptionalSections>
+      <OptionalSections needsActualStartDate>
         <TaxSavingSection />
       </OptionalSections>
     </>

@@ -11,10 +11,13 @@ import type { SliderRange } from "@/shared/forms/field-slider";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 
-import { EarlyBalanceNotice } from "../components/early-balance-notice";
+import { stepUpSchema } from "./fund-form";
+import {
+  EarlyBalanceNotice,
+  type EarlyBalanceNoticeProps,
+} from "../components/early-balance-notice";
 import { PassbookSection } from "../components/passbook-section";
 import { PresetRateField } from "../components/preset-rate-field";
-import { stepUpSchema } from "./fund-form";
 
 export const RETURN_SLIDER = { min: 1, max: 20, step: 0.5 };
 const GOAL_SLIDER = { min: 500_000, max: 50_000_000, step: 500_000 };
@@ -100,14 +103,17 @@ export function InflationSection(): ReactElement {
 }
 
 /** A form's own folded sections, followed by its passbook balance. */
-export function OptionalSections({ children }: { readonly children: ReactNode }): ReactElement {
+export function OptionalSections({
+  needsActualStartDate,
+  children,
+}: EarlyBalanceNoticeProps & { readonly children: ReactNode }): ReactElement {
   return (
     <>
       <ListCard>
         {children}
         <PassbookSection />
       </ListCard>
-      <EarlyBalanceNotice />
+      <EarlyBalanceNotice needsActualStartDate={needsActualStartDate} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { getYear } from "@/domain/calendar/dates";
 import {
   GRATUITY_RULES,
   listServiceYears,
@@ -124,15 +125,14 @@ export function GratuityResultSections({ input, result }: GratuityResultProps): 
 }
 
 export function describeGratuity(input: GratuityInput, result: GratuityResult): SchemeDescription {
-  const service = formatService(result.service);
   return {
-    subtitle: `${formatRupeesBriefly(input.monthlyWage)} basic · ${service}`,
+    subtitle: `${formatRupeesBriefly(input.monthlyWage)} basic · ${getYear(input.startDate)} to ${getYear(input.leavingDate)}`,
     headlineLabel: "Your gratuity",
     end: result.isEligible
       ? { label: "Due", value: formatDate(result.endDate) }
       : { label: "Eligible from", value: formatDate(result.eligibilityDate) },
     stats: [
-      { label: "Service", value: service },
+      { label: "Service", value: formatService(result.service) },
       { label: "Wage counted", value: formatRupees(result.countedWage) },
     ],
     inputs: [
