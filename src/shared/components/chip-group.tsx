@@ -36,7 +36,7 @@ export function Chip({ label, isSelected, isDisabled, onPress }: ChipProps): Rea
       <Row
         minHeight={38}
         justifyContent="center"
-        paddingHorizontal={14}
+        paddingHorizontal="$3"
         paddingVertical="$1"
         borderRadius="$pill"
         borderWidth={1}

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FormBody } from "@/shared/forms/form-body";
 import { GUTTER, MAX_APP_WIDTH, SPACE } from "@/shared/theme/metrics";
 import { useColors } from "@/shared/theme/use-colors";
-import { useTabBarInsets } from "@/shared/theme/use-tab-bar-insets";
 
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./stack";
@@ -36,7 +35,6 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { contentBottom } = useTabBarInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   useEffect(() => {
@@ -84,8 +82,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             </Row>
             <FormBody footer={footer}>{children}</FormBody>
           </Column>
-          <ToastHost bottom={contentBottom} />
         </Animated.View>
+        <ToastHost top={insets.top + SPACE[2]} />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -40,8 +40,10 @@ function ToastRow({ toast }: { readonly toast: Toast }): ReactElement {
   );
 }
 
-/** `bottom` is the distance from the parent's bottom edge. */
-export function ToastHost({ bottom }: { readonly bottom: number }): ReactElement | null {
+/** The distance from one edge of the parent. */
+type ToastPosition = { readonly top: number } | { readonly bottom: number };
+
+export function ToastHost(position: ToastPosition): ReactElement | null {
   const hostId = useId();
   const { toasts, hostIds } = useToastStore();
   useEffect(() => registerToastHost(hostId), [hostId]);
@@ -50,7 +52,7 @@ export function ToastHost({ bottom }: { readonly bottom: number }): ReactElement
     return null;
   }
   return (
-    <Column position="absolute" left={GUTTER} right={GUTTER} bottom={bottom} gap="$2">
+    <Column position="absolute" left={GUTTER} right={GUTTER} gap="$2" {...position}>
       {toasts.slice(-MAX_VISIBLE_TOASTS).map((toast) => (
         <ToastRow key={toast.id} toast={toast} />
       ))}

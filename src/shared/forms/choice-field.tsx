@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 
 import { ChipGroup, type ChoiceOption } from "@/shared/components/chip-group";
 import { SegmentedControl } from "@/shared/components/segmented-control";
 import { Column } from "@/shared/components/stack";
 
 import { FieldLabel, type FieldProps } from "./field-row";
+import { useField } from "./use-field";
 
 interface ChoiceFieldProps<Value> extends FieldProps {
   readonly options: readonly ChoiceOption<Value>[];
@@ -56,13 +56,6 @@ function ChoiceInput<Value>({
 const MemoizedChoiceInput = memo(ChoiceInput) as typeof ChoiceInput;
 
 export function ChoiceField<Value>(props: ChoiceFieldProps<Value>): ReactElement {
-  const { field, fieldState } = useController({ name: props.name });
-  return (
-    <MemoizedChoiceInput
-      {...props}
-      value={field.value}
-      error={fieldState.error?.message}
-      setValue={field.onChange}
-    />
-  );
+  const { value, error, setValue } = useField<Value>(props.name, props.label);
+  return <MemoizedChoiceInput {...props} value={value} error={error} setValue={setValue} />;
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 
 import type { IsoDate } from "@/domain/calendar/dates";
 import { formatDate } from "@/shared/format/dates";
@@ -8,6 +7,7 @@ import { useDatePicker } from "./date-picker-context";
 import { EARLIEST_DATE, LATEST_DATE } from "./date-range";
 import type { FieldProps } from "./field-row";
 import { PickerRow } from "./picker-row";
+import { useField } from "./use-field";
 
 interface DateFieldProps extends FieldProps {
   readonly minimumDate?: IsoDate;
@@ -26,12 +26,12 @@ export function DateField({
   onChange,
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useDatePicker();
-  const { field, fieldState } = useController({ name });
+  const { value, error, setValue } = useField<IsoDate>(name, label);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(date: IsoDate): void {
     setIsOpen(false);
-    field.onChange(date);
+    setValue(date);
     onChange?.(date);
   }
 
@@ -40,14 +40,14 @@ export function DateField({
       <PickerRow
         label={label}
         hint={hint}
-        valueText={formatDate(field.value)}
-        error={fieldState.error?.message}
+        valueText={formatDate(value)}
+        error={error}
         onOpen={() => setIsOpen(true)}
       />
       {isOpen && (
         <DatePicker
           title={label}
-          value={field.value}
+          value={value}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={handleSelect}

@@ -2,7 +2,6 @@ import { createContext, useContext, useEffect, useRef, type RefObject } from "re
 import { Platform, type TextInput, type TextInputProps, type View } from "react-native";
 
 export interface RegisteredField {
-  readonly label: string;
   readonly inputRef: RefObject<TextInput | null>;
   /** The input with its label and error. */
   readonly frameRef: RefObject<View | null>;
@@ -10,7 +9,8 @@ export interface RegisteredField {
 
 export interface FieldRegistry {
   /** Returns the function that unregisters the field. */
-  readonly registerField: (name: string, field: RegisteredField) => () => void;
+  readonly registerField: (field: RegisteredField) => () => void;
+  readonly registerLabel: (name: string, label: string) => void;
   readonly getFieldLabel: (name: string) => string | undefined;
   readonly scrollToFocusedField: () => Promise<void>;
   /** Dismisses the keyboard after the last field. */
@@ -27,17 +27,17 @@ export function useFieldRegistry(): FieldRegistry {
   return registry;
 }
 
-interface FieldRegistration extends Omit<RegisteredField, "label"> {
+interface FieldRegistration extends RegisteredField {
   readonly returnKeyProps: TextInputProps;
   readonly handleFocus: () => void;
 }
 
 /** Adds a text input to the enclosing form's Next order and keyboard scrolling. */
-export function useFieldRegistration(name: string, label: string): FieldRegistration {
+export function useFieldRegistration(): FieldRegistration {
   const { registerField, focusNextField, scrollToFocusedField } = useFieldRegistry();
   const inputRef = useRef<TextInput>(null);
   const frameRef = useRef<View>(null);
-  useEffect(() => registerField(name, { label, inputRef, frameRef }), [registerField, name, label]);
+  useEffect(() => registerField({ inputRef, frameRef }), [registerField]);
 
   return {
     inputRef,

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 
 import { getYearMonth, type YearMonth } from "@/domain/calendar/dates";
 import { formatMonth } from "@/shared/format/dates";
@@ -8,6 +7,7 @@ import { EARLIEST_DATE, LATEST_DATE } from "./date-range";
 import type { FieldProps } from "./field-row";
 import { MonthSheet } from "./month-sheet";
 import { PickerRow } from "./picker-row";
+import { useField } from "./use-field";
 
 interface MonthFieldProps extends FieldProps {
   readonly minimumMonth?: YearMonth;
@@ -22,12 +22,12 @@ export function MonthField({
   minimumMonth = getYearMonth(EARLIEST_DATE),
   maximumMonth = getYearMonth(LATEST_DATE),
 }: MonthFieldProps): ReactElement {
-  const { field, fieldState } = useController({ name });
+  const { value, error, setValue } = useField<YearMonth>(name, label);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(month: YearMonth): void {
     setIsOpen(false);
-    field.onChange(month);
+    setValue(month);
   }
 
   return (
@@ -35,14 +35,14 @@ export function MonthField({
       <PickerRow
         label={label}
         hint={hint}
-        valueText={formatMonth(field.value)}
-        error={fieldState.error?.message}
+        valueText={formatMonth(value)}
+        error={error}
         onOpen={() => setIsOpen(true)}
       />
       {isOpen && (
         <MonthSheet
           title={label}
-          value={field.value}
+          value={value}
           minimumMonth={minimumMonth}
           maximumMonth={maximumMonth}
           onSelect={handleSelect}

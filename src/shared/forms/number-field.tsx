@@ -1,5 +1,4 @@
 import { memo, useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/shared/components/text";
@@ -13,6 +12,7 @@ import { FieldSlider, type SliderRange } from "./field-slider";
 import { Input } from "./input";
 import { NUMBER_FORMATS, type NumberUnit } from "./number-formats";
 import { getParsedValue } from "./parse-number";
+import { useField } from "./use-field";
 
 /** Padding, border and the gap beside the unit. */
 const BOX_INSET = 36;
@@ -85,7 +85,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
     onChangeText,
   } = props;
   const { prefix, suffix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
-  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(name, label);
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration();
   const { fontScale } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const value = getParsedValue(parseText(text));
@@ -165,13 +165,6 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
 
 /** A number whose form value is the text as typed; the form's schema parses it. */
 export function NumberField(props: NumberFieldProps): ReactElement {
-  const { field, fieldState } = useController({ name: props.name });
-  return (
-    <NumberInput
-      {...props}
-      text={field.value}
-      error={fieldState.error?.message}
-      onChangeText={field.onChange}
-    />
-  );
+  const { value, error, setValue } = useField<string>(props.name, props.label);
+  return <NumberInput {...props} text={value} error={error} onChangeText={setValue} />;
 }

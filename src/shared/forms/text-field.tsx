@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 import { View } from "react-native";
 
 import { SPACE } from "@/shared/theme/metrics";
@@ -7,6 +6,7 @@ import { SPACE } from "@/shared/theme/metrics";
 import { useFieldRegistration } from "./field-registry";
 import { FieldBox, FieldLabel, type FieldProps } from "./field-row";
 import { Input } from "./input";
+import { useField } from "./use-field";
 
 interface TextFieldProps extends FieldProps {
   readonly placeholder?: string;
@@ -20,10 +20,9 @@ export function TextField({
   placeholder,
   autoFocus,
 }: TextFieldProps): ReactElement {
-  const { field, fieldState } = useController({ name });
-  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(name, label);
+  const { value, error, setValue } = useField<string>(name, label);
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration();
   const [isFocused, setIsFocused] = useState(false);
-  const error = fieldState.error?.message;
   const validStatus = isFocused ? "focused" : "idle";
 
   return (
@@ -34,10 +33,10 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={error}
-          value={field.value}
+          value={value}
           placeholder={placeholder}
           autoFocus={autoFocus}
-          onChangeText={field.onChange}
+          onChangeText={setValue}
           onFocus={() => {
             setIsFocused(true);
             handleFocus();

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
 
 import { Toggle } from "@/shared/components/toggle";
 
 import { FieldRow, type FieldProps } from "./field-row";
+import { useField } from "./use-field";
 
 export function ToggleField({ name, label, hint }: FieldProps): ReactElement {
-  const { field, fieldState } = useController({ name });
+  const { value, error, setValue } = useField<boolean>(name, label);
   return (
-    <FieldRow label={label} hint={hint} error={fieldState.error?.message}>
-      <Toggle label={label} isOn={field.value} onChange={field.onChange} />
+    <FieldRow label={label} hint={hint} error={error}>
+      <Toggle label={label} isOn={value} onChange={setValue} />
     </FieldRow>
   );
 }

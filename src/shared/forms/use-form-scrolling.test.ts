@@ -15,8 +15,7 @@ function renderScrolling({ viewportHeight = 300 } = {}) {
 function addField({ registry }, { top, isFocused = false }) {
   const input = { isFocused: () => isFocused, focus: jest.fn() };
   const frame = { measureLayout: (_content, onMeasure) => onMeasure(0, top, 100, 44) };
-  registry.registerField(`field${top}`, {
-    label: "",
+  registry.registerField({
     inputRef: { current: input },
     frameRef: { current: frame },
   });
@@ -29,7 +28,7 @@ it("scrolls a focused field out from under the keyboard", async () => {
 
   await scrolling.registry.scrollToFocusedField();
 
-  expect(scrolling.scrollRef.current.scrollTo).toHaveBeenCalledWith({ y: 260 });
+  expect(scrolling.scrollRef.current.scrollTo).toHaveBeenCalledWith({ y: 300 });
 });
 
 it("keeps the scroll offset when the focused field is visible", async () => {

@@ -1,11 +1,13 @@
 import { useMemo, useRef, type RefObject } from "react";
 import { Keyboard, type ScrollView, type ScrollViewProps, type View } from "react-native";
 
-import { SPACE } from "@/shared/theme/metrics";
+import { SPACE, TOUCH_TARGET } from "@/shared/theme/metrics";
 
 import type { FieldRegistry, RegisteredField } from "./field-registry";
 
-const FIELD_MARGIN = SPACE[4];
+const MARGIN_ABOVE_FIELD = SPACE[4];
+/** Keeps the next field, or a link below this one, in view. */
+const MARGIN_BELOW_FIELD = TOUCH_TARGET + SPACE[3];
 
 /** A vertical range in the coordinates of the scrolled content. */
 interface Span {
@@ -22,8 +24,8 @@ interface FormScrolling {
 
 /** The scroll offset nearest to `viewport.top` at which `field` is visible. */
 function calculateScrollOffset(field: Span, viewport: Span): number {
-  const minOffset = field.top + field.height + FIELD_MARGIN - viewport.height;
-  const maxOffset = field.top - FIELD_MARGIN;
+  const minOffset = field.top + field.height + MARGIN_BELOW_FIELD - viewport.height;
+  const maxOffset = field.top - MARGIN_ABOVE_FIELD;
   return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.top)));
 }
 
@@ -57,24 +59,26 @@ export function useFormScrolling(): FormScrolling {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
-  const fieldsRef = useRef(new Map<string, RegisteredField>());
+  const fieldsRef = useRef(new Set<RegisteredField>());
+  const labelsRef = useRef(new Map<string, string>());
 
   const registry = useMemo<FieldRegistry>(
     () => ({
-      registerField: (name, field) => {
-        fieldsRef.current.set(name, field);
-        return () => void fieldsRef.current.delete(name);
+      registerField: (field) => {
+        fieldsRef.current.add(field);
+        return () => void fieldsRef.current.delete(field);
       },
-      getFieldLabel: (name) => fieldsRef.current.get(name)?.label,
+      registerLabel: (name, label) => void labelsRef.current.set(name, label),
+      getFieldLabel: (name) => labelsRef.current.get(name),
       scrollToFocusedField: async () => {
-        const field = [...fieldsRef.current.values()].find(isFieldFocused);
+        const field = [...fieldsRef.current].find(isFieldFocused);
         if (field && contentRef.current) {
           const span = await measureField(field, contentRef.current);
           scrollRef.current?.scrollTo({ y: calculateScrollOffset(span, viewportRef.current) });
         }
       },
       focusNextField: async () => {
-        const fields = [...fieldsRef.current.values()];
+        const fields = [...fieldsRef.current];
         const focusedField = fields.find(isFieldFocused);
         if (!focusedField || !contentRef.current) {
           return;
