@@ -14,7 +14,12 @@ export const tamaguiConfig = createTamagui({
     semibold: createFont({ family: FONT_FAMILY.semibold, ...typeScale }),
     bold: createFont({ family: FONT_FAMILY.bold, ...typeScale }),
   },
-  settings: { defaultFont: "regular", disableSSR: true, styleCompat: "react-native" },
+  settings: {
+    defaultFont: "regular",
+    defaultPosition: "relative",
+    disableSSR: true,
+    styleCompat: "react-native",
+  },
 });
 
 declare module "@tamagui/core" {

@@ -16,7 +16,7 @@ async function createChannel(): Promise<void> {
   if (Platform.OS === "android") {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: "Reminders",
-      description: "Tax deadlines and your monthly salary entry",
+      description: "Tax deadlines, maturities and your monthly salary entry",
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
