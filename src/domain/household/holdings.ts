@@ -2,7 +2,9 @@ import type { Account, AccountDetails } from "@/domain/accounts/account";
 import { hasLedger, type LedgerCalculation } from "@/domain/accounts/build-ledger";
 import type { IsoDate } from "@/domain/calendar/dates";
 
+import { getTimelineLimit } from "./account-events";
 import { buildAccountSnapshot, type AccountSnapshot } from "./account-snapshot";
+import { truncateTerm } from "./truncate-term";
 
 export type LedgerAccount = AccountDetails & LedgerCalculation;
 
@@ -10,7 +12,8 @@ export type LedgerAccount = AccountDetails & LedgerCalculation;
 export interface Holding {
   readonly account: LedgerAccount;
   readonly date: IsoDate;
-  readonly snapshot: AccountSnapshot;
+  /** Built from a truncated term, so it omits the fields that look beyond the timeline. */
+  readonly snapshot: Omit<AccountSnapshot, "endDate" | "nextEvent">;
 }
 
 // An edit replaces the account object, which invalidates its entry.
@@ -25,7 +28,8 @@ function getHolding(account: LedgerAccount, today: IsoDate): Holding {
   if (cachedHolding?.date === today) {
     return cachedHolding;
   }
-  const holding = { account, date: today, snapshot: buildAccountSnapshot(account, today) };
+  const snapshot = buildAccountSnapshot(truncateTerm(account, getTimelineLimit(today)), today);
+  const holding = { account, date: today, snapshot };
   holdingCache.set(account, holding);
   return holding;
 }

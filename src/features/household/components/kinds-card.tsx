@@ -29,6 +29,11 @@ function listSlices(holdings: readonly Holding[], name: keyof Totals): DonutSlic
   })).filter(({ amount }) => amount > 0);
 }
 
+/** "₹55.43L". It has no space, because the chart fits one word at a time into its ring. */
+function formatCenterAmount(amount: number): string {
+  return `₹${formatAxisAmount(amount).replace(" ", "")}`;
+}
+
 interface KindRowsProps {
   readonly title: string;
   readonly slices: readonly DonutSlice[];
@@ -70,14 +75,14 @@ export function KindsCard({
       {savings.length > 0 && (
         <DonutChart
           slices={savings}
-          center={{ value: `₹${formatAxisAmount(sumAmounts(savings))}`, label: "savings" }}
+          center={{ value: formatCenterAmount(sumAmounts(savings)), label: "savings" }}
         />
       )}
       <KindRows title="Loans to repay" slices={debts} />
       <KindRows title="Going out each month" slices={outflows} />
       {outflows.length > 0 && (
         <Text variant="caption" color="$textMuted">
-          Yearly and quarterly payments are spread over their months.
+          Yearly payments are spread over 12 months.
         </Text>
       )}
     </Card>

@@ -8,6 +8,7 @@ import type { Profile } from "@/domain/accounts/profile";
 import type { Holding } from "@/domain/household/holdings";
 import { sumHoldings, sumProfileHoldings, type Totals } from "@/domain/household/totals";
 import { ProfileAvatar } from "@/features/profiles";
+import { LegendItem } from "@/shared/charts/legend";
 import { FittedText } from "@/shared/components/fitted-text";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { Column, Row, SpreadRow } from "@/shared/components/stack";
@@ -86,6 +87,7 @@ export function MembersCard({ holdings }: { readonly holdings: readonly Holding[
   return (
     <PagedListCard
       title="By member"
+      trailing={<LegendItem label="Savings" color="chartPrincipal" />}
       items={profiles}
       renderRow={(profile) => (
         <MemberRow

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { ListCard } from "@/shared/components/card";
 import { LinkButton } from "@/shared/components/link-button";
@@ -12,6 +12,7 @@ const PAGE_ROW_COUNT = 25;
 
 interface PagedListCardProps<Item> {
   readonly title: string;
+  readonly trailing?: ReactNode;
   readonly items: readonly Item[];
   /** Must return an element with a `key`. */
   readonly renderRow: (item: Item, index: number) => ReactElement;
@@ -20,6 +21,7 @@ interface PagedListCardProps<Item> {
 /** A `ListCard` that renders only its first rows, and further pages on request. */
 export function PagedListCard<Item>({
   title,
+  trailing,
   items,
   renderRow,
 }: PagedListCardProps<Item>): ReactElement {
@@ -28,7 +30,7 @@ export function PagedListCard<Item>({
   const rowCount = items.length > rowLimit + 1 ? rowLimit : items.length;
   const linkLabel = `Show ${Math.min(PAGE_ROW_COUNT, items.length - rowCount)} more`;
   return (
-    <ListCard title={title}>
+    <ListCard title={title} trailing={trailing}>
       {items.slice(0, rowCount).map(renderRow)}
       {rowCount < items.length && (
         <SpreadRow paddingHorizontal={CARD_PADDING} paddingVertical="$3">

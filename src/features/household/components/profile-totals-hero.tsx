@@ -16,7 +16,7 @@ export function ProfileTotalsHero(): ReactElement {
   return (
     <TotalsHero
       holdings={holdings}
-      trailing={
+      link={
         <LinkButton
           label="Whole family"
           color="onHero"

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useToday } from "@/core/services/use-today";
 import type { TimelineMonth } from "@/domain/household/timeline";
-import { Disclaimer } from "@/shared/components/disclaimer";
 import { ScreenHeader } from "@/shared/components/screen-header";
 import { SectionLabel } from "@/shared/components/section-label";
 import { Column } from "@/shared/components/stack";
@@ -12,6 +11,7 @@ import { formatDate } from "@/shared/format/dates";
 import { GUTTER } from "@/shared/theme/metrics";
 
 import { HouseholdOverview } from "../components/household-overview";
+import { TimelineFooter } from "../components/timeline-footer";
 import { TimelineMonthCard } from "../components/timeline-month-card";
 import { useHousehold } from "../hooks/use-household";
 
@@ -42,7 +42,7 @@ export function HouseholdScreen(): ReactElement {
             {timeline.length > 0 && <SectionLabel>Next 12 months</SectionLabel>}
           </Column>
         }
-        ListFooterComponent={Disclaimer}
+        ListFooterComponent={TimelineFooter}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER + insets.bottom }}
       />
     </Column>
