@@ -57,7 +57,7 @@ function ScssResultSections({
       </Notice>
       {input.tenureYears > RULES.tenureYears && (
         <Notice tone="warning">
-          Each extension gets the rate of its own day. These figures assume it is still{" "}
+          An extension takes the rate in force then. These figures assume it is still{" "}
           {formatPercent(input.annualRate)}.
         </Notice>
       )}
