@@ -1,3 +1,5 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import {
   createAccount,
   deleteAccount,
@@ -10,7 +12,6 @@ import { createProfile, deleteProfile, updateProfile } from "@/core/stores/profi
 import { resetRates, saveRateEdit } from "@/core/stores/rate-store";
 import { saveReminder } from "@/core/stores/reminder-store";
 import { saveSetting } from "@/core/stores/settings-store";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { NSC_CALCULATION, storeNsc, storeSpouse } from "./saved-accounts";
 import { dumpStorage, failStorageCall, interceptStorageCalls } from "./storage-faults";

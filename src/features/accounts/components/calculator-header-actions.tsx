@@ -5,8 +5,8 @@ import { useStackNavigation } from "@/core/navigation/routes";
 import type { CalculatorType } from "@/domain/calculator-type";
 import { IconButton } from "@/shared/components/icon-button";
 
-import { useRouteAccount } from "../hooks/use-route-account";
 import { AccountMenu } from "./account-menu";
+import { useRouteAccount } from "../hooks/use-route-account";
 
 export function CalculatorHeaderActions({ type }: { readonly type: CalculatorType }): ReactElement {
   const navigation = useStackNavigation();

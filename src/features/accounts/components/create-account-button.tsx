@@ -7,8 +7,8 @@ import { attemptWrite } from "@/core/stores/attempt-write";
 import { getProfile, useActiveProfile } from "@/core/stores/profile-store";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { Button } from "@/shared/components/button";
-
 import { confirmSave } from "@/shared/components/confirm-save";
+
 import { AccountDetailsSheet } from "./account-details-sheet";
 import { useRouteAccountSetter } from "../hooks/use-route-account";
 import { buildUniqueName } from "../unique-name";

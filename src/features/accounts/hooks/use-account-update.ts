@@ -5,9 +5,8 @@ import { updateAccountCalculation } from "@/core/stores/account-writes";
 import { attemptWrite } from "@/core/stores/attempt-write";
 import type { Account } from "@/domain/accounts/account";
 import type { Calculation } from "@/domain/accounts/calculation";
-import { useExclusiveAction, type ExclusiveAction } from "@/shared/components/use-exclusive-action";
-
 import { confirmSave } from "@/shared/components/confirm-save";
+import { useExclusiveAction, type ExclusiveAction } from "@/shared/components/use-exclusive-action";
 
 /** Saves `calculation` into `account`. Does nothing while `calculation` is `null`. */
 export function useAccountUpdate(
