@@ -111,5 +111,6 @@ it.each([
 
   await renderTaxForm();
 
+  expect(screen.getByText("Me · Below 60")).toBeOnTheScreen();
   expect(screen.queryByText(/from saved accounts/)).not.toBeOnTheScreen();
 });

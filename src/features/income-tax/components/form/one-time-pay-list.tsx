@@ -7,8 +7,8 @@ import { formatMonth } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
 import { NumberField } from "@/shared/forms/number-field";
 
-import { MonthOffsetField } from "./month-offset-field";
 import { EntryList } from "./entry-list";
+import { MonthOffsetField } from "./month-offset-field";
 import { readAmount } from "../../form/amount-text";
 import type { TaxFormValues } from "../../form/tax-form-schema";
 import { useTaxValue } from "../../hooks/use-tax-form";

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from "react";
+import { memo, useCallback, useDeferredValue, useState, type ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 
 import { MONTHS_PER_YEAR, type YearMonth } from "@/domain/calendar/dates";
@@ -34,13 +34,15 @@ const SalaryMonthField = memo(function SalaryMonthField({
   onFocus,
 }: SalaryMonthFieldProps): ReactElement {
   const handleFocus = useCallback(() => onFocus(monthOffset), [onFocus, monthOffset]);
+  // One keystroke can change eleven placeholders; the typed text and the headline render first.
+  const deferredPlaceholder = useDeferredValue(placeholder);
   return (
     <NumberField
       name={`monthlySalary.${monthOffset}`}
       label={formatMonth(month)}
       unit="rupees"
-      placeholder={placeholder}
-      isProjected={placeholder !== undefined}
+      placeholder={deferredPlaceholder}
+      isProjected={deferredPlaceholder !== undefined}
       isCompact
       autoFocus={autoFocus}
       onFocus={handleFocus}

@@ -98,7 +98,7 @@ export function InvestMoreCard({ input, plan }: TaxResultProps): ReactElement {
       {breakEvenDeduction !== null && (
         <ValueRow
           label="For the old regime to win"
-          note="Further deductions of any kind"
+          note="Further deductions needed"
           value={formatRupees(breakEvenDeduction)}
         />
       )}
