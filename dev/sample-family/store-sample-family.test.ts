@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { readRecords } from "@/core/storage/read-records";
+import { saveSetting } from "@/core/stores/settings-store";
 import { buildCalculation } from "@test/household/calculations";
 import { renderApp } from "@test/render-app";
-import { openAccount, switchProfile } from "@test/storage/saved-accounts";
+import { openAccount } from "@test/storage/saved-accounts";
 import { storeAccount, storeProfile } from "@test/stored-data";
 import { openTab, pressButton } from "@test/user-actions";
 
@@ -45,9 +46,10 @@ it.each([ME, SPOUSE, FATHER, DAUGHTER])(
   "stores inputs for $name that pass their forms",
   async (member) => {
     await storeSampleFamily(NOW);
+    const { profiles } = (await readRecords()).records;
+    await saveSetting("activeProfileId", profiles.find(({ name }) => name === member.name).id);
     const user = await renderApp();
     await openTab(user, "Saved");
-    await switchProfile(user, new RegExp(`^${member.name}.*\\d account`));
 
     for (const { name } of member.listAccounts("2027-01-09")) {
       await openAccount(user, name);
