@@ -37,7 +37,8 @@ test("the switcher, the list, editing and deleting in a family", async ({ app })
   await app.pressButton(/^Father/);
   await app.inspectScreen("profiles-edit");
 
-  await app.pressButton("Delete");
+  await app.pressButton("Close");
+  await app.pressButton("Delete Father");
   await expect(app.getText("Delete “Father”?")).toBeVisible();
   await app.inspectScreen("profiles-delete");
 });

@@ -22,10 +22,9 @@ async function renderWithFailingWrite() {
   return user;
 }
 
-async function openSpouseProfile(user) {
+async function openProfiles(user) {
   await pressButton(user, /^Switch profile/);
   await pressButton(user, "Manage");
-  await pressButton(user, "Spouse");
 }
 
 describe("a failed write shows an error toast and", () => {
@@ -105,7 +104,8 @@ describe("a failed write shows an error toast and", () => {
 
   it("keeps the edits to a profile", async () => {
     const user = await renderWithFailingWrite();
-    await openSpouseProfile(user);
+    await openProfiles(user);
+    await pressButton(user, "Spouse");
     await replaceText(user, "Name", "Wife");
 
     await pressButton(user, "Save");
@@ -116,8 +116,8 @@ describe("a failed write shows an error toast and", () => {
 
   it("keeps a deleted profile in the list", async () => {
     const user = await renderWithFailingWrite();
-    await openSpouseProfile(user);
-    await pressButton(user, "Delete");
+    await openProfiles(user);
+    await pressButton(user, "Delete Spouse");
 
     await pressButton(user, "Delete profile");
 

@@ -11,20 +11,15 @@ import { formatCount } from "@/shared/format/numbers";
 
 interface DeleteProfileSheetProps {
   readonly profile: Profile;
-  readonly onDeleted: () => void;
-  readonly onCancel: () => void;
+  readonly onClose: () => void;
 }
 
-export function DeleteProfileSheet({
-  profile,
-  onDeleted,
-  onCancel,
-}: DeleteProfileSheetProps): ReactElement {
+export function DeleteProfileSheet({ profile, onClose }: DeleteProfileSheetProps): ReactElement {
   const accountCount = useProfileAccounts(profile.id).length;
   const deletion = useExclusiveAction(async () => {
     const failureMessage = `Couldn’t delete “${profile.name}”. Please try again.`;
     if (await attemptWrite(deleteProfile(profile.id), failureMessage)) {
-      onDeleted();
+      onClose();
       confirmSave(`“${profile.name}” deleted`);
     }
   });
@@ -40,7 +35,7 @@ export function DeleteProfileSheet({
       confirmLabel="Delete profile"
       isBusy={deletion.isRunning}
       onConfirm={deletion.runAction}
-      onCancel={onCancel}
+      onCancel={onClose}
     />
   );
 }

@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { z } from "zod";
 
 import { useProfileStore } from "@/core/stores/profile-store";
 import type { ProfileFields } from "@/core/stores/profile-writes";
 import type { Profile } from "@/domain/accounts/profile";
 import { ageBandSchema } from "@/domain/age-band";
-import type { Action } from "@/shared/components/notice";
 import { AGE_BAND_OPTIONS } from "@/shared/format/age-band";
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { FormSheet } from "@/shared/forms/form-sheet";
@@ -30,18 +29,11 @@ function createProfileFormSchema(
 interface ProfileFormSheetProps {
   /** Omitted for a new profile. */
   readonly profile?: Profile;
-  readonly secondaryAction?: Action;
   readonly onSubmit: (fields: ProfileFields) => Promise<unknown>;
   readonly onClose: () => void;
-  /** A sheet that opens above this one. iOS presents a second modal only from inside the first. */
-  readonly children?: ReactNode;
 }
 
-export function ProfileFormSheet({
-  profile,
-  children,
-  ...sheetProps
-}: ProfileFormSheetProps): ReactElement {
+export function ProfileFormSheet({ profile, ...sheetProps }: ProfileFormSheetProps): ReactElement {
   const { profiles } = useProfileStore();
   return (
     <FormSheet
@@ -58,7 +50,6 @@ export function ProfileFormSheet({
         hint="New tax calculations start with this age."
         options={AGE_BAND_OPTIONS}
       />
-      {children}
     </FormSheet>
   );
 }

@@ -8,6 +8,8 @@ import { formatCount } from "@/shared/format/numbers";
 
 import { ProfileAvatar } from "./profile-avatar";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface ProfileRowProps {
   readonly profile: Profile;
   readonly trailing: ReactNode;
@@ -20,7 +22,7 @@ export function ProfileRow({ profile, trailing, onPress }: ProfileRowProps): Rea
   return (
     <ListRow
       title={profile.name}
-      subtitle={`${AGE_BAND_LABELS[profile.ageBand]} · ${accountsText}`}
+      subtitle={`${AGE_BAND_LABELS[profile.ageBand]} · ${accountsText.replace(" ", NO_BREAK_SPACE)}`}
       leading={<ProfileAvatar profile={profile} />}
       trailing={trailing}
       onPress={onPress}

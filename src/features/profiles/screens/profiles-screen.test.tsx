@@ -23,11 +23,6 @@ async function addProfile(user, name) {
   await pressButton(user, "Save");
 }
 
-async function requestSpouseDeletion(user) {
-  await pressButton(user, "Spouse");
-  await pressButton(user, "Delete");
-}
-
 beforeEach(() => storeProfile());
 
 it("adds a profile with a 40-character Devanagari name", async () => {
@@ -63,11 +58,9 @@ it("changes a profile's name and age band", async () => {
 });
 
 it("offers no Delete for the last profile", async () => {
-  const user = await renderProfiles();
+  await renderProfiles();
 
-  await pressButton(user, "Me");
-
-  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Delete Me" })).toBeNull();
 });
 
 describe("with a second profile", () => {
@@ -81,14 +74,14 @@ describe("with a second profile", () => {
   it("counts its accounts in the delete confirmation", async () => {
     const user = await renderProfiles();
 
-    await requestSpouseDeletion(user);
+    await pressButton(user, "Delete Spouse");
 
     expect(screen.getByText(/^Its 2 saved accounts will be deleted too/)).toBeOnTheScreen();
   });
 
   it("deletes its accounts and no others", async () => {
     const user = await renderProfiles();
-    await requestSpouseDeletion(user);
+    await pressButton(user, "Delete Spouse");
 
     await pressButton(user, "Delete profile");
 
@@ -99,7 +92,7 @@ describe("with a second profile", () => {
     const user = await renderApp();
     await switchProfile(user, "Spouse");
     await openProfiles(user);
-    await requestSpouseDeletion(user);
+    await pressButton(user, "Delete Spouse");
 
     await pressButton(user, "Delete profile");
     await pressButton(user, "Back");

@@ -6,9 +6,12 @@ import { Button } from "@/shared/components/button";
 import { ListCard } from "@/shared/components/card";
 import { EmptyState } from "@/shared/components/empty-state";
 import { Icon } from "@/shared/components/icon";
+import { IconButton } from "@/shared/components/icon-button";
 import { Screen } from "@/shared/components/screen";
+import { Column, Row } from "@/shared/components/stack";
 
 import { AddProfileSheet } from "../components/add-profile-sheet";
+import { DeleteProfileSheet } from "../components/delete-profile-sheet";
 import { EditProfileSheet } from "../components/edit-profile-sheet";
 import { ProfileRow } from "../components/profile-row";
 
@@ -16,6 +19,7 @@ export function ProfilesScreen(): ReactElement {
   const { profiles } = useProfileStore();
   const [isAdding, setIsAdding] = useState(false);
   const [editedProfile, setEditedProfile] = useState<Profile | null>(null);
+  const [profileToDelete, setProfileToDelete] = useState<Profile | null>(null);
 
   return (
     <Screen
@@ -24,12 +28,24 @@ export function ProfilesScreen(): ReactElement {
     >
       <ListCard>
         {profiles.map((profile) => (
-          <ProfileRow
-            key={profile.id}
-            profile={profile}
-            trailing={<Icon name="pencil-outline" />}
-            onPress={() => setEditedProfile(profile)}
-          />
+          <Row key={profile.id}>
+            <Column flex={1}>
+              <ProfileRow
+                profile={profile}
+                trailing={<Icon name="pencil-outline" size={22} />}
+                onPress={() => setEditedProfile(profile)}
+              />
+            </Column>
+            {profiles.length > 1 && (
+              <Column paddingRight="$1">
+                <IconButton
+                  icon="trash-can-outline"
+                  label={`Delete ${profile.name}`}
+                  onPress={() => setProfileToDelete(profile)}
+                />
+              </Column>
+            )}
+          </Row>
         ))}
       </ListCard>
       {profiles.length === 1 && (
@@ -42,6 +58,9 @@ export function ProfilesScreen(): ReactElement {
       {isAdding && <AddProfileSheet onClose={() => setIsAdding(false)} />}
       {editedProfile && (
         <EditProfileSheet profile={editedProfile} onClose={() => setEditedProfile(null)} />
+      )}
+      {profileToDelete && (
+        <DeleteProfileSheet profile={profileToDelete} onClose={() => setProfileToDelete(null)} />
       )}
     </Screen>
   );
