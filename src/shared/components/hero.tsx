@@ -30,7 +30,7 @@ export function Hero({
   return (
     <Column backgroundColor="$hero" borderRadius="$panel" padding={HERO_PADDING} gap="$3">
       <Column gap="$2">
-        <SpreadRow>
+        <SpreadRow flexWrap="wrap-reverse">
           <Text variant="small" color="$onHeroMuted" flexShrink={1}>
             {label}
           </Text>
