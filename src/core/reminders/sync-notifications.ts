@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 import type { NotificationPermission, Scheduler, Services } from "@/core/services/services";
 import { getLocalDate } from "@/domain/calendar/dates";
+import { createTaskQueue } from "@/shared/task-queue";
 
 import { planNotifications } from "./plan-notifications";
 import { getReminderSources } from "./reminder-sources";
@@ -28,14 +29,8 @@ export const useNotificationStatusStore = create<NotificationStatus>(() => ({
   hasSyncFailed: false,
 }));
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
 /** Serializes scheduler access, so a task never acts on a list or permission that another changed. */
-function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task, task);
-  lastTask = result;
-  return result;
-}
+const enqueueTask = createTaskQueue();
 
 async function reconcileNotifications(
   { scheduler, clock }: ReminderServices,

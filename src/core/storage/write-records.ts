@@ -1,20 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import { createTaskQueue } from "@/shared/task-queue";
+
 import { buildBackupKey } from "./storage-keys";
 
 /** Stored text by key. */
 export type RawEntries = Map<string, string | null>;
 
-let lastWrite: Promise<unknown> = Promise.resolve();
 let unreadableEntries: RawEntries = new Map();
 
 /** Runs `write` after every earlier one has settled, so each sees the stores as the last left them. */
-export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-  const result = lastWrite.then(write, write);
-  lastWrite = result;
-  return result;
-}
+export const enqueueWrite = createTaskQueue();
 
 /** From now on, no write or removal destroys the text of `entries`. */
 export function protectUnreadableEntries(entries: RawEntries): void {
