@@ -5,6 +5,7 @@ import { useToastStore } from "@/shared/components/toast-store";
 import { App } from "@/shell/app";
 
 import { createFakeServices } from "./fakes/fake-services";
+import { pressButton } from "./user-actions";
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
@@ -31,7 +32,14 @@ export async function renderApp(services = createFakeServices()) {
   return userEvent.setup();
 }
 
-/** Imitates a killed process: pending timers never fire, and only storage survives. */
+/** Starts the app and opens the form of the calculator `name` from Home. */
+export async function renderCalculator(name, services) {
+  const user = await renderApp(services);
+  await pressButton(user, name);
+  return user;
+}
+
+/** Simulates a killed process: pending timers never fire, and only storage persists. */
 export async function restartApp(services) {
   await screen.unmountAsync();
   jest.clearAllTimers();

@@ -1,5 +1,5 @@
 /** The calculators that share the generic scheme form and result. */
-export const SCHEME_TYPES = [
+const SCHEME_TYPES = [
   "SAVINGS",
   "FD",
   "RD",

@@ -39,7 +39,7 @@ it("acceptance 2: tax on a taxable 13 lakh stays within the income above 12 lakh
   expectRow("Total tax", "₹78,000");
 });
 
-it("acceptance 3: Invest more shows the 80C room and the old regime's saving", async () => {
+it("acceptance 3: Invest more shows the unused 80C cap and the old regime's saving", async () => {
   const user = await renderTaxForm("2024-25");
 
   await selectOption(user, "Whole year");

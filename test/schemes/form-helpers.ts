@@ -1,4 +1,4 @@
-const TODAY = "2027-01-09";
+export const TODAY = "2027-01-09";
 
 /** Every preset rate is 12. */
 export function buildDefaultInput(definition, yearlyAmount) {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   openAccount,
+  openProfiles,
   queryAccountRow,
   renderSaved,
   selectRowAction,
@@ -20,11 +21,6 @@ async function renderWithFailingWrite() {
   const user = await renderSaved();
   failStorageCall();
   return user;
-}
-
-async function openProfiles(user) {
-  await pressButton(user, /^Switch profile/);
-  await pressButton(user, "Manage");
 }
 
 describe("a failed write shows an error toast and", () => {

@@ -43,3 +43,8 @@ export async function switchProfile(user, name) {
   await pressButton(user, /^Switch profile/);
   await pressButton(user, name);
 }
+
+export async function openProfiles(user) {
+  await pressButton(user, /^Switch profile/);
+  await pressButton(user, "Manage");
+}

@@ -1,6 +1,6 @@
 import type { CalculatorType } from "@/domain/calculator-type";
 import type { Ledger } from "@/domain/ledger/ledger";
-import { calculateLoan, type LoanResult } from "@/domain/loans/calculate-loan";
+import { calculateValidLoan } from "@/domain/loans/calculate-loan";
 import type { LoanInput } from "@/domain/loans/loan-input";
 import { buildLoanLedger } from "@/domain/loans/loan-ledger";
 import { buildFdLedger } from "@/domain/schemes/deposits/fd";
@@ -25,19 +25,12 @@ import { buildNpsLedger } from "@/domain/schemes/retirement/nps";
 
 import type { Calculation, CalculationOf, InputByType } from "./calculation";
 
+export { calculateValidLoan };
+
 /** The calculators whose money moves over time. */
 export type LedgerType = Exclude<CalculatorType, "INCOME_TAX" | "HRA" | "GST">;
 
 export type LedgerCalculation = CalculationOf<LedgerType>;
-
-/** The result of a loan that passed its form. Throws if `input` has an impossible row. */
-export function calculateValidLoan(input: LoanInput): LoanResult {
-  const outcome = calculateLoan(input);
-  if (!outcome.isValid) {
-    throw new Error(`Expected a valid loan, got issues=${JSON.stringify(outcome.issues)}`);
-  }
-  return outcome.result;
-}
 
 function buildValidLoanLedger(input: LoanInput): Ledger {
   return buildLoanLedger(input, calculateValidLoan(input));

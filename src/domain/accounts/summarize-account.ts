@@ -1,8 +1,8 @@
 import { calculateGst } from "@/domain/gst/calculate-gst";
 import { calculateHra } from "@/domain/income-tax/hra";
 import { calculateIncomeTax } from "@/domain/income-tax/income-tax";
+import { calculateValidLoan } from "@/domain/loans/calculate-loan";
 
-import { calculateValidLoan } from "./build-ledger";
 import type { Calculation, InputByType } from "./calculation";
 import type { ResultFigures } from "./result-summary";
 import { summarizeScheme } from "./summarize-scheme";

@@ -64,6 +64,10 @@ export function buildDate(monthIndex: number, day: number): IsoDate {
   return date;
 }
 
+export function buildMonthEnd(monthIndex: number): IsoDate {
+  return buildDate(monthIndex, MAX_DAYS_PER_MONTH);
+}
+
 export function buildYearMonth(monthIndex: number): YearMonth {
   return getYearMonth(buildDate(monthIndex, 1));
 }
@@ -95,4 +99,15 @@ export function countMonthsBetween(startDate: IsoDate, endDate: IsoDate): number
 /** The calendar date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): IsoDate {
   return buildDate(instant.getFullYear() * MONTHS_PER_YEAR + instant.getMonth(), instant.getDate());
+}
+
+/** A `sort` comparator: earliest first. */
+export function compareByDate(
+  first: { readonly date: IsoDate },
+  second: { readonly date: IsoDate },
+): number {
+  if (first.date === second.date) {
+    return 0;
+  }
+  return first.date < second.date ? -1 : 1;
 }

@@ -1,8 +1,4 @@
-import {
-  buildLedger,
-  calculateValidLoan,
-  type LedgerCalculation,
-} from "@/domain/accounts/build-ledger";
+import { buildLedger, type LedgerCalculation } from "@/domain/accounts/build-ledger";
 import { countDaysBetween, type IsoDate } from "@/domain/calendar/dates";
 import {
   countEntriesThrough,
@@ -10,6 +6,7 @@ import {
   getLastEntry,
   type Ledger,
 } from "@/domain/ledger/ledger";
+import { calculateValidLoan } from "@/domain/loans/calculate-loan";
 import { buildLoanLedger } from "@/domain/loans/loan-ledger";
 import { getLegalMaturityDate } from "@/domain/schemes/deposits/ppf";
 
@@ -27,7 +24,7 @@ import {
 } from "./monthly-outflow";
 
 /** An account is `RUNNING` up to and including its end date. */
-export type AccountStatus = "FUTURE" | "RUNNING" | "ENDED" | "PROJECTION_ENDED";
+type AccountStatus = "FUTURE" | "RUNNING" | "ENDED" | "PROJECTION_ENDED";
 
 /** One account on one day. It holds no ledger, so it is small enough to cache. */
 export interface AccountSnapshot {

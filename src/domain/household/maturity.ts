@@ -2,13 +2,13 @@ import { buildLedger } from "@/domain/accounts/build-ledger";
 import type { Calculation } from "@/domain/accounts/calculation";
 import type { IsoDate } from "@/domain/calendar/dates";
 import { getLastEntry } from "@/domain/ledger/ledger";
-import { calculatePpf } from "@/domain/schemes/deposits/ppf";
+import { getLegalMaturityDate } from "@/domain/schemes/deposits/ppf";
 
 /** The date on which a deposit is repaid. `null` for every type without a maturity. */
 export function getMaturityDate(calculation: Calculation): IsoDate | null {
   switch (calculation.type) {
     case "PPF":
-      return calculatePpf(calculation.input).legalMaturityDate;
+      return getLegalMaturityDate(calculation.input);
     case "FD":
     case "RD":
     case "SSY":

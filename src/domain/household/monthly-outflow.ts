@@ -1,12 +1,11 @@
 import type { LedgerCalculation } from "@/domain/accounts/build-ledger";
 import { MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import { countEntriesThrough, type Ledger } from "@/domain/ledger/ledger";
 import { isRecurring } from "@/domain/loans/loan-events";
 import type { LoanInput } from "@/domain/loans/loan-input";
 import type { ScheduleRow } from "@/domain/loans/loan-schedule";
 import { calculateEmployeeEpfForMonth } from "@/domain/schemes/retirement/epf";
-
-const INTERVAL_MONTHS = { MONTHLY: 1, QUARTERLY: 3, HALF_YEARLY: 6, YEARLY: 12 };
 
 /** The months between payments into the account. 1 for an account with a single payment. */
 export function getPaymentIntervalMonths({ type, input }: LedgerCalculation): number {

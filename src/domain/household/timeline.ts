@@ -1,4 +1,4 @@
-import { getYearMonth, type IsoDate, type YearMonth } from "@/domain/calendar/dates";
+import { compareByDate, getYearMonth, type IsoDate, type YearMonth } from "@/domain/calendar/dates";
 import { listUpcomingDeadlines, type Deadline } from "@/domain/income-tax/deadlines";
 
 import { getTimelineLimit, type AccountEvent } from "./account-events";
@@ -19,13 +19,6 @@ export type TimelineEvent = HoldingEvent | DeadlineEvent;
 export interface TimelineMonth {
   readonly month: YearMonth;
   readonly events: readonly TimelineEvent[];
-}
-
-function compareByDate(first: TimelineEvent, second: TimelineEvent): number {
-  if (first.date === second.date) {
-    return 0;
-  }
-  return first.date < second.date ? -1 : 1;
 }
 
 /** The earliest timeline event of `holdings`. */

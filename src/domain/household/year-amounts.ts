@@ -1,12 +1,13 @@
 import { buildLedger } from "@/domain/accounts/build-ledger";
 import type { CalculationOf } from "@/domain/accounts/calculation";
-import { buildDate, getMonthIndex, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import { buildDate, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
 import {
   getFinancialYearEnd,
   getFinancialYearStart,
   listFinancialYearMonths,
   type FinancialYear,
 } from "@/domain/calendar/financial-year";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import { getBalanceOn, sumEntries, type Ledger, type LedgerTotals } from "@/domain/ledger/ledger";
 import { buildSavingsLedger, type SavingsInput } from "@/domain/schemes/deposits/savings";
 import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
@@ -98,7 +99,7 @@ export function calculateYearContribution<Type extends "PPF" | "SSY" | "ELSS" | 
   if (frequency === "ONE_TIME") {
     return scheduledAmount;
   }
-  const intervalMonths = frequency === "YEARLY" ? MONTHS_PER_YEAR : 1;
+  const intervalMonths = INTERVAL_MONTHS[frequency];
   const earlierDates = listEarlierInstalmentDates(input, schedule, intervalMonths, fy);
   const firstInstalment = getBalanceOn(schedule, schedule.openingDate);
   return scheduledAmount + earlierDates.length * firstInstalment;

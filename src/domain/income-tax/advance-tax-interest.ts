@@ -1,8 +1,8 @@
-import { buildDate, countDaysInMonth, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
+import { buildMonthEnd, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
 import { getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import { roundToRupee } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
-import { sumAmounts } from "./sum-amounts";
 import type { TaxPayment } from "./tax-input";
 import type { AdvanceTaxRule, InstalmentRule, TaxRules } from "./tax-rule-types";
 
@@ -54,7 +54,7 @@ export function calculateInterest234B(
   }
   let interest = 0;
   for (let monthIndex = getMonthIndex(yearEnd); monthIndex < getMonthIndex(today); monthIndex++) {
-    const monthEnd = buildDate(monthIndex, countDaysInMonth(monthIndex));
+    const monthEnd = buildMonthEnd(monthIndex);
     interest += calculateMonthlyInterest(liability - sumPaymentsThrough(payments, monthEnd), rule);
   }
   return interest;

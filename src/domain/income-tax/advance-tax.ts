@@ -1,5 +1,6 @@
 import type { IsoDate } from "@/domain/calendar/dates";
 import { roundToRupee } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import {
   calculateCumulativeDue,
@@ -7,7 +8,6 @@ import {
   calculateInterest234C,
   sumPaymentsThrough,
 } from "./advance-tax-interest";
-import { sumAmounts } from "./sum-amounts";
 import type { TaxBalance } from "./tax-balance";
 import { isSeniorCitizen, type TaxInput } from "./tax-input";
 import { INSTALMENT_KEYS, type InstalmentKey } from "./tax-rule-types";

@@ -1,4 +1,4 @@
-import type { IsoDate } from "@/domain/calendar/dates";
+import { compareByDate, type IsoDate } from "@/domain/calendar/dates";
 import type { FinancialYear } from "@/domain/calendar/financial-year";
 
 import {
@@ -48,10 +48,6 @@ function getInstalmentDeadline(fy: FinancialYear, key: InstalmentKey): Deadline 
 
 export function getFilingDeadline(fy: FinancialYear, key: FilingDeadlineKey): Deadline {
   return buildDeadline(fy, key, getTaxRules(fy).deadlines[key]);
-}
-
-function compareByDate(first: Deadline, second: Deadline): number {
-  return Date.parse(first.date) - Date.parse(second.date);
 }
 
 /** Earliest first. */

@@ -1,8 +1,8 @@
 import { roundToPaisa } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import { listEquityGains, type EquityGain, type GainKey } from "./equity-gains";
 import { projectYearlySalary } from "./salary";
-import { sumAmounts } from "./sum-amounts";
 import type { TaxInput } from "./tax-input";
 import type { TaxRules } from "./tax-rule-types";
 
@@ -15,7 +15,7 @@ export type IncomeKey =
   | "otherIncome"
   | GainKey;
 
-export interface IncomeLine {
+interface IncomeLine {
   readonly key: IncomeKey;
   readonly amount: number;
 }

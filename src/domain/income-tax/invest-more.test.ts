@@ -6,17 +6,17 @@ function getInvestMore(fields, today = "2026-01-09") {
   return calculateTaxPlan(buildTaxInput(fields), today).investMore;
 }
 
-describe("deduction room", () => {
+describe("deduction usage", () => {
   it("is the cap less the amount entered, and never negative", () => {
     expect(getInvestMore({ oldDeductions: { c80C: 100_000, d80D: 40_000 } }).sections).toEqual([
-      { key: "c80C", cap: 150_000, used: 100_000, room: 50_000 },
-      { key: "d80D", cap: 25_000, used: 25_000, room: 0 },
-      { key: "nps80CCD1B", cap: 50_000, used: 0, room: 50_000 },
+      { key: "c80C", cap: 150_000, used: 100_000, unused: 50_000 },
+      { key: "d80D", cap: 25_000, used: 25_000, unused: 0 },
+      { key: "nps80CCD1B", cap: 50_000, used: 0, unused: 50_000 },
     ]);
   });
 
   it("includes the parents' cap once they are insured", () => {
-    expect(getInvestMore({ insuredParents: "SENIOR" }).totalRoom).toBe(275_000);
+    expect(getInvestMore({ insuredParents: "SENIOR" }).totalUnused).toBe(275_000);
   });
 });
 
@@ -24,7 +24,7 @@ describe("the effect of investing", () => {
   it("is nil when the new regime stays cheaper", () => {
     expect(getInvestMore({ yearlySalary: 1_500_000 })).toMatchObject({
       oldRegimeSaving: 70_200,
-      realSaving: 0,
+      netSaving: 0,
       amountToInvest: 0,
     });
   });
@@ -34,15 +34,15 @@ describe("the effect of investing", () => {
 
     expect(getInvestMore({ yearlySalary: 1_800_000, oldDeductions })).toMatchObject({
       oldRegimeSaving: 34_320,
-      realSaving: 7_280,
+      netSaving: 7_280,
       amountToInvest: 110_000,
     });
   });
 
-  it("needs less than the full room when the rebate is within reach", () => {
+  it("needs less than totalUnused when a smaller deduction qualifies for the rebate", () => {
     const fields = { yearlySalary: 1_400_000, oldDeductions: { hra: 830_000 } };
 
-    expect(getInvestMore(fields)).toMatchObject({ realSaving: 17_160, amountToInvest: 20_000 });
+    expect(getInvestMore(fields)).toMatchObject({ netSaving: 17_160, amountToInvest: 20_000 });
   });
 });
 

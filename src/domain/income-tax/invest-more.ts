@@ -11,21 +11,21 @@ import { getTaxRules } from "./tax-rules";
 /** Taxable income is rounded to ₹10, so a finer search would return amounts such as 49,996. */
 const SEARCH_STEP = 10;
 
-export interface DeductionRoom {
+export interface DeductionUsage {
   readonly key: "c80C" | "d80D" | "d80DParents" | "nps80CCD1B";
   readonly cap: number;
   readonly used: number;
-  readonly room: number;
+  readonly unused: number;
 }
 
 export interface InvestMore {
-  readonly sections: readonly DeductionRoom[];
-  readonly totalRoom: number;
-  /** The fall in old-regime tax when `totalRoom` is filled. */
+  readonly sections: readonly DeductionUsage[];
+  readonly totalUnused: number;
+  /** The fall in old-regime tax when `totalUnused` is filled. */
   readonly oldRegimeSaving: number;
-  /** The cheaper regime's tax now, less the cheaper regime's tax with `totalRoom` filled. */
-  readonly realSaving: number;
-  /** The least investment that gives all of `realSaving`, in the old regime. 0 without a saving. */
+  /** The cheaper regime's tax now, less the cheaper regime's tax with `totalUnused` filled. */
+  readonly netSaving: number;
+  /** The least investment that gives all of `netSaving`, in the old regime. 0 without a saving. */
   readonly amountToInvest: number;
   /**
    * The least further deduction, of any kind, that makes the old regime strictly cheaper. Null when
@@ -36,17 +36,17 @@ export interface InvestMore {
   readonly hasYearEnded: boolean;
 }
 
-function listDeductionRooms(input: TaxInput, rules: TaxRules): DeductionRoom[] {
-  function buildRoom(key: DeductionRoom["key"], cap: number): DeductionRoom {
+function listDeductionUsages(input: TaxInput, rules: TaxRules): DeductionUsage[] {
+  function buildUsage(key: DeductionUsage["key"], cap: number): DeductionUsage {
     const used = Math.min(input.oldDeductions[key], cap);
-    return { key, cap, used, room: cap - used };
+    return { key, cap, used, unused: cap - used };
   }
 
   return [
-    buildRoom("c80C", rules.deductionCaps.c80C),
-    buildRoom("d80D", getFamilyHealthCap(input, rules)),
-    buildRoom("d80DParents", getParentsHealthCap(input, rules)),
-    buildRoom("nps80CCD1B", rules.deductionCaps.nps80CCD1B),
+    buildUsage("c80C", rules.deductionCaps.c80C),
+    buildUsage("d80D", getFamilyHealthCap(input, rules)),
+    buildUsage("d80DParents", getParentsHealthCap(input, rules)),
+    buildUsage("nps80CCD1B", rules.deductionCaps.nps80CCD1B),
   ].filter((section) => section.cap > 0);
 }
 
@@ -65,7 +65,7 @@ function findLeastAmount(maxAmount: number, isSufficient: (amount: number) => bo
   return Math.min(highStep * SEARCH_STEP, maxAmount);
 }
 
-/** Room in any Chapter VI-A section has the same effect, so `extraDeduction` goes under `other`. */
+/** Every Chapter VI-A deduction has the same effect, so `extraDeduction` goes under `other`. */
 function calculateOldTaxWith(input: TaxInput, tax: IncomeTax, extraDeduction: number): number {
   const other = input.oldDeductions.other + extraDeduction;
   const changedInput = { ...input, oldDeductions: { ...input.oldDeductions, other } };
@@ -85,10 +85,10 @@ function findBreakEvenDeduction(input: TaxInput, tax: IncomeTax): number | null 
 }
 
 export function calculateInvestMore(input: TaxInput, tax: IncomeTax, today: IsoDate): InvestMore {
-  const sections = listDeductionRooms(input, getTaxRules(input.fy));
-  const totalRoom = sections.reduce((sum, section) => sum + section.room, 0);
-  const lowestOldTax = calculateOldTaxWith(input, tax, totalRoom);
-  const realSaving = Math.max(0, tax[tax.cheaperRegime].totalTax - lowestOldTax);
+  const sections = listDeductionUsages(input, getTaxRules(input.fy));
+  const totalUnused = sections.reduce((sum, section) => sum + section.unused, 0);
+  const lowestOldTax = calculateOldTaxWith(input, tax, totalUnused);
+  const netSaving = Math.max(0, tax[tax.cheaperRegime].totalTax - lowestOldTax);
   const lastDate = getFilingDeadline(input.fy, "LAST_DAY_TO_INVEST").date;
 
   function reachesLowestTax(amount: number): boolean {
@@ -97,10 +97,10 @@ export function calculateInvestMore(input: TaxInput, tax: IncomeTax, today: IsoD
 
   return {
     sections,
-    totalRoom,
+    totalUnused,
     oldRegimeSaving: tax.old.totalTax - lowestOldTax,
-    realSaving,
-    amountToInvest: realSaving > 0 ? findLeastAmount(totalRoom, reachesLowestTax) : 0,
+    netSaving,
+    amountToInvest: netSaving > 0 ? findLeastAmount(totalUnused, reachesLowestTax) : 0,
     breakEvenDeduction: findBreakEvenDeduction(input, tax),
     lastDate,
     hasYearEnded: today > lastDate,

@@ -1,8 +1,8 @@
 import { MONTHS_PER_YEAR, type YearMonth } from "@/domain/calendar/dates";
 import { roundToPaisa, roundToRupee } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import { countEnteredMonths, listPayMonths } from "./salary";
-import { sumAmounts } from "./sum-amounts";
 import type { TaxInput } from "./tax-input";
 
 export interface AccrualMonth {

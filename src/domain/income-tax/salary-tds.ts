@@ -6,10 +6,10 @@ import {
 } from "@/domain/calendar/dates";
 import type { FinancialYear } from "@/domain/calendar/financial-year";
 import { roundToRupee } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import { calculateIncomeTax } from "./income-tax";
 import { getMonthOffset, listPayMonths, type PayMonth } from "./salary";
-import { sumAmounts } from "./sum-amounts";
 import { createEmptyTaxInput, type TaxInput } from "./tax-input";
 import type { Regime } from "./tax-rule-types";
 

@@ -11,8 +11,8 @@ import {
   type FinancialYear,
 } from "@/domain/calendar/financial-year";
 import { roundToPaisa } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
-import { sumAmounts } from "./sum-amounts";
 import type { TaxInput } from "./tax-input";
 
 type MonthlySalary = readonly (number | null)[];

@@ -1,10 +1,10 @@
 import type { IsoDate } from "@/domain/calendar/dates";
 import { roundToTenRupees } from "@/domain/money/rounding";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import type { IncomeTax } from "./income-tax";
 import { getCurrentRegimeTax } from "./regime-choice";
 import { calculateExpectedTds, calculateTaxOnSalary, type ExpectedTds } from "./salary-tds";
-import { sumAmounts } from "./sum-amounts";
 import type { TaxInput } from "./tax-input";
 import type { Regime } from "./tax-rule-types";
 

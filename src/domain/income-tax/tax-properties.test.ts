@@ -192,12 +192,12 @@ describe("any taxpayer", () => {
     );
   });
 
-  it("saves oldRegimeSaving by filling the room of each section", () => {
+  it("saves oldRegimeSaving by raising each section to its cap", () => {
     fc.assert(
       fc.property(taxpayers, dates, (input, today) => {
         const { tax, investMore } = calculateTaxPlan(input, today);
         const filledInput = investMore.sections.reduce(
-          (result, { key, room }) => increaseDeduction(result, key, room),
+          (result, { key, unused }) => increaseDeduction(result, key, unused),
           input,
         );
         const saving = tax.old.totalTax - calculateIncomeTax(filledInput).old.totalTax;

@@ -35,3 +35,7 @@ export function getDefaultTaxYear(today: IsoDate): DefaultTaxYear {
   const fy = TAX_YEARS.find((year) => year <= currentYear) ?? TAX_YEARS[TAX_YEARS.length - 1];
   return { fy, isOutdated: currentYear > fy };
 }
+
+export function getNearestTaxRules(date: IsoDate): TaxRules {
+  return getTaxRules(getDefaultTaxYear(date).fy);
+}

@@ -92,3 +92,12 @@ export function calculateLoan(input: LoanInput): LoanOutcome {
     },
   };
 }
+
+/** The result of a loan that passed its form. Throws if `input` has an impossible row. */
+export function calculateValidLoan(input: LoanInput): LoanResult {
+  const outcome = calculateLoan(input);
+  if (!outcome.isValid) {
+    throw new Error(`Expected a valid loan, got issues=${JSON.stringify(outcome.issues)}`);
+  }
+  return outcome.result;
+}

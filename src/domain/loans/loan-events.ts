@@ -1,4 +1,5 @@
 import { MONTHS_PER_YEAR } from "@/domain/calendar/dates";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import { MAX_LOAN_MONTHS } from "@/domain/limits";
 
 import { PREPAYMENT_MODES, type LoanInput, type Prepayment, type RateChange } from "./loan-input";
@@ -10,7 +11,6 @@ export type LoanEvent =
   | { readonly kind: "RATE_CHANGE"; readonly row: RateChange; readonly index: number };
 
 const MODE_ORDER = { REDUCE_EMI: 0, REDUCE_TENURE: 1 };
-const INTERVAL_MONTHS = { MONTHLY: 1, QUARTERLY: 3, YEARLY: 12 };
 
 function comparePrepayments(first: Prepayment, second: Prepayment): number {
   return (

@@ -1,11 +1,8 @@
-import { buildDate, getMonthIndex } from "@/domain/calendar/dates";
+import { buildDate, buildMonthEnd, getMonthIndex } from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 
 import type { LoanResult } from "./calculate-loan";
 import type { LoanInput } from "./loan-input";
-
-/** `buildDate` clamps this to the last day of each month. */
-const EMI_DAY = 31;
 
 /**
  * One entry for each schedule row, holding that month's EMI and prepayment. The loan opens on the
@@ -17,7 +14,7 @@ export function buildLoanLedger(input: LoanInput, { schedule }: LoanResult): Led
     openingDate: buildDate(startMonthIndex, 1),
     openingBalance: input.principal,
     entries: schedule.map((row, index) => ({
-      date: buildDate(startMonthIndex + index, EMI_DAY),
+      date: buildMonthEnd(startMonthIndex + index),
       contribution: row.payment + row.prepayment,
       interest: row.interest,
       payout: 0,

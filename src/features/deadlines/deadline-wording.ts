@@ -12,7 +12,7 @@ import {
 interface RowContext {
   readonly today: IsoDate;
   readonly selectedYear: FinancialYear;
-  /** False with large text, where the row has no room for its date tile. */
+  /** False with large text, where the row omits its date tile. */
   readonly hasDateTile: boolean;
   /** Replaces the countdown, so that a toggle adds no line to the row. */
   readonly scheduleText: string | null;
@@ -48,7 +48,7 @@ function describeDate(date: IsoDate, { today, hasDateTile }: RowContext): string
   return date < today || getYear(date) !== getYear(today) ? String(getYear(date)) : null;
 }
 
-function describeTimeLeft(deadline: Deadline, today: IsoDate): string | null {
+function describeRemainingTime(deadline: Deadline, today: IsoDate): string | null {
   const { startDate, date } = deadline;
   if (date < today) {
     return null;
@@ -79,7 +79,7 @@ export function describeDeadline(deadline: Deadline, context: RowContext): strin
   const timing = [
     deadline.fy === context.selectedYear ? null : `FY ${deadline.fy}`,
     describeDate(deadline.date, context),
-    context.scheduleText ?? describeTimeLeft(deadline, context.today),
+    context.scheduleText ?? describeRemainingTime(deadline, context.today),
   ]
     .filter(Boolean)
     .join(context.hasDateTile ? " · " : "\n");

@@ -1,6 +1,3 @@
-export { getDeadlineTitle } from "@/core/reminders/deadline-text";
-
-export { DateTile } from "./components/date-tile";
 export { MaturityReminderToggle } from "./components/maturity-reminder-toggle";
 export { ReminderEffects } from "./components/reminder-effects";
 export { DeadlinesScreen } from "./screens/deadlines-screen";

@@ -2,7 +2,7 @@ import {
   formatEventName,
   formatEventSummary,
   formatNextEventName,
-  formatTimeLeft,
+  formatRemainingTime,
 } from "./event-wording";
 
 const TODAY = "2027-01-09";
@@ -36,5 +36,5 @@ it.each([
   ["2027-01-10", "1 day left"],
   [TODAY, "Ends today"],
 ])("formats the time until %s", (endDate, expectedText) => {
-  expect(formatTimeLeft(endDate, TODAY)).toBe(expectedText);
+  expect(formatRemainingTime(endDate, TODAY)).toBe(expectedText);
 });

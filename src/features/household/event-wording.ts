@@ -6,23 +6,23 @@ import { CALCULATORS } from "@/shared/catalogue/calculators";
 import { formatDayAndMonth, formatDuration } from "@/shared/format/dates";
 import { formatCount } from "@/shared/format/numbers";
 
-import { ACCOUNT_TERMS } from "./account-terms";
+import { ACCOUNT_LABELS } from "./account-labels";
 
-function getEventTerm(type: LedgerType, kind: AccountEvent["kind"]): string {
-  const { payment, payout, end } = ACCOUNT_TERMS[type];
+function getEventLabel(type: LedgerType, kind: AccountEvent["kind"]): string {
+  const { payment, payout, end } = ACCOUNT_LABELS[type];
   return { START: "starts", PAYMENT: payment, PAYOUT: payout, END: end }[kind];
 }
 
 /** "Matures" or "Premium" */
 export function formatEventName(type: LedgerType, kind: AccountEvent["kind"]): string {
-  const term = getEventTerm(type, kind);
-  return term[0].toUpperCase() + term.slice(1);
+  const label = getEventLabel(type, kind);
+  return label[0].toUpperCase() + label.slice(1);
 }
 
 /** "Matures" or "Next premium" */
 export function formatNextEventName(type: LedgerType, kind: AccountEvent["kind"]): string {
   return kind === "PAYMENT" || kind === "PAYOUT"
-    ? `Next ${getEventTerm(type, kind)}`
+    ? `Next ${getEventLabel(type, kind)}`
     : formatEventName(type, kind);
 }
 
@@ -32,11 +32,11 @@ export function formatEventSummary(
   today: IsoDate,
 ): string {
   const dateText = date === today ? "today" : formatDayAndMonth(date);
-  return `${CALCULATORS[type].shortName} ${getEventTerm(type, kind)} ${dateText}`;
+  return `${CALCULATORS[type].shortName} ${getEventLabel(type, kind)} ${dateText}`;
 }
 
 /** "2 months left", or the days within the last month. */
-export function formatTimeLeft(endDate: IsoDate, today: IsoDate): string {
+export function formatRemainingTime(endDate: IsoDate, today: IsoDate): string {
   if (endDate === today) {
     return "Ends today";
   }

@@ -4,3 +4,4 @@ export { TaxResultScreen } from "./screens/tax-result-screen";
 export { TaxBreakdownScreen } from "./screens/tax-breakdown-screen";
 export { HraFormScreen } from "./screens/hra-form-screen";
 export { HraResultScreen } from "./screens/hra-result-screen";
+export { formatSectionName } from "./wording/labels";

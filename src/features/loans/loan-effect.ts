@@ -17,7 +17,9 @@ export interface LoanEffect {
 }
 
 /** `prepaymentSavings`, or `null` if its interest is negative or negligible. */
-export function getRealSavings({ prepaymentSavings }: LoanResult): LoanResult["prepaymentSavings"] {
+export function getSignificantSavings({
+  prepaymentSavings,
+}: LoanResult): LoanResult["prepaymentSavings"] {
   return prepaymentSavings && prepaymentSavings.interest >= MIN_INTEREST_CHANGE
     ? prepaymentSavings
     : null;
@@ -28,7 +30,7 @@ export function findLoanEffect(
   { prepayments, rateChanges, tenureMonths }: LoanInput,
   result: LoanResult,
 ): LoanEffect | null {
-  const savings = getRealSavings(result);
+  const savings = getSignificantSavings(result);
   if (savings) {
     return {
       causeNoun: "prepayment",
@@ -51,7 +53,7 @@ export function findLoanEffect(
 
 /** Splits the change in interest between its two causes. `null` unless both have an effect. */
 export function describeInterestSplit(result: LoanResult): string | null {
-  const savings = getRealSavings(result);
+  const savings = getSignificantSavings(result);
   if (!savings) {
     return null;
   }

@@ -9,12 +9,12 @@ export function summarizeProfiles(profileCount: number, activeName: string): str
     : `${activeName} and ${formatCount(profileCount - 1, "other")}`;
 }
 
-export function summarizeRates(getPreset: (key: RateKey) => PresetRate): string {
-  const editCount = RATE_KEYS.filter((key) => getPreset(key).source === "USER").length;
+export function summarizeRates(getPresetRate: (key: RateKey) => PresetRate): string {
+  const editCount = RATE_KEYS.filter((key) => getPresetRate(key).source === "USER").length;
   if (editCount > 0) {
     return `${formatCount(editCount, "rate")} set by you`;
   }
   // The small savings rates are notified together, so PPF's date applies to all of them.
-  const { asOf, mayHaveChanged } = getPreset("PPF");
+  const { asOf, mayHaveChanged } = getPresetRate("PPF");
   return `As of ${formatDate(asOf)}${mayHaveChanged ? ", may have changed" : ""}`;
 }

@@ -45,6 +45,18 @@ export function formatDuration(totalMonths: number): string {
   return monthCount === 0 ? years : `${years} ${formatCount(monthCount, "month")}`;
 }
 
+/** "1 year 10 days" or "444 days". Omits the units that are 0, and converts none. */
+export function formatPeriod({
+  years,
+  months,
+  days,
+}: Record<"years" | "months" | "days", number>): string {
+  return Object.entries({ year: years, month: months, day: days })
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => formatCount(count, unit))
+    .join(" ");
+}
+
 /** "Today", "Tomorrow" or "In 65 days". `date` must not precede `today`. */
 export function formatCountdown(date: IsoDate, today: IsoDate): string {
   const dayCount = countDaysBetween(today, date);

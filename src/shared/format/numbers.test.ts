@@ -58,6 +58,13 @@ it.each([
   expect(formatAxisAmount(amount)).toBe(expected);
 });
 
-it("formatShare is 0% when total is 0", () => {
-  expect(formatShare(0, 0)).toBe("0%");
+it.each([
+  [0, 0, "0%"],
+  [0, 100_000, "0%"],
+  [1e-9, 100_000, "0%"],
+  [134, 100_134, "<1%"],
+  [500, 100_000, "1%"],
+  [44_000, 100_000, "44%"],
+])("formatShare(%d, %d) is %s", (part, total, expected) => {
+  expect(formatShare(part, total)).toBe(expected);
 });

@@ -73,7 +73,11 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${formatDecimal(count)} ${singularNoun}${count === 1 ? "" : "s"}`;
 }
 
-/** `part` as a percentage of `total`: "44%". "0%" when `total` is 0. */
-export function formatShare(part: number, total: number, maxDecimalCount = 0): string {
-  return formatPercent(total > 0 ? (part / total) * 100 : 0, maxDecimalCount);
+/** The amount `part` as a share of `total`: "44%", or "<1%" where ₹1 or more would round to "0%". */
+export function formatShare(part: number, total: number): string {
+  if (total <= 0) {
+    return "0%";
+  }
+  const share = formatPercent((part / total) * 100, 0);
+  return share === "0%" && roundToRupee(part) > 0 ? "<1%" : share;
 }

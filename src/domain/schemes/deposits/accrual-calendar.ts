@@ -1,14 +1,10 @@
-import { buildDate, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import { MONTHS_PER_YEAR } from "@/domain/calendar/dates";
 
 /** Leap years included. */
 export const DAYS_PER_YEAR = 365;
 export const DAYS_IN_MARCH = 31;
 
 const APRIL_MONTH_OFFSET = 3;
-
-export function buildMonthEnd(monthIndex: number): IsoDate {
-  return buildDate(monthIndex, 31);
-}
 
 /** The first month of the quarter (`periodMonths` 3) or financial year (12) of `monthIndex`. */
 export function getPeriodStartIndex(monthIndex: number, periodMonths: number): number {

@@ -1,5 +1,6 @@
 import {
   buildDate,
+  buildMonthEnd,
   countDaysBetween,
   getDayOfMonth,
   getMonthIndex,
@@ -8,7 +9,7 @@ import {
 } from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 
-import { buildMonthEnd, DAYS_PER_YEAR, isMarch } from "./accrual-calendar";
+import { DAYS_PER_YEAR, isMarch } from "./accrual-calendar";
 import type { SingleDepositInput } from "./deposit-input";
 import { LedgerBuilder } from "./ledger-builder";
 

@@ -1,4 +1,5 @@
 import { MONTHS_PER_YEAR } from "@/domain/calendar/dates";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 
 import type { ScheduledDepositInput } from "./deposit-schedule";
 
@@ -26,7 +27,7 @@ export function getScheduledDepositLimits(
   { minYearlyDeposit, maxYearlyDeposit, depositMultiple }: ScheduledDepositRules,
   frequency: ScheduledDepositInput["frequency"],
 ): Required<DepositLimits> {
-  const depositsPerYear = frequency === "YEARLY" ? 1 : MONTHS_PER_YEAR;
+  const depositsPerYear = MONTHS_PER_YEAR / INTERVAL_MONTHS[frequency];
   return {
     minDeposit: roundUpToMultiple(minYearlyDeposit / depositsPerYear, depositMultiple),
     maxDeposit: maxYearlyDeposit / depositsPerYear,

@@ -1,12 +1,7 @@
 import { z } from "zod";
 
-import {
-  buildDate,
-  getCalendarMonth,
-  getDayOfMonth,
-  getMonthIndex,
-  MONTHS_PER_YEAR,
-} from "@/domain/calendar/dates";
+import { buildDate, getCalendarMonth, getDayOfMonth, getMonthIndex } from "@/domain/calendar/dates";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import { passbookBalanceSchema } from "@/domain/schemes/passbook-balance";
 
 import { depositInputSchema } from "./deposit-input";
@@ -54,7 +49,7 @@ export function getDepositTiming(input: DepositTimingInput, cutoffDay: number): 
   const { startDate, frequency, depositCalendarMonth, isDepositByFifth } = input;
   const startDay = getDayOfMonth(startDate);
   const day = isDepositByFifth ? Math.min(startDay, cutoffDay) : Math.max(startDay, cutoffDay + 1);
-  const intervalMonths = frequency === "YEARLY" ? MONTHS_PER_YEAR : 1;
+  const intervalMonths = INTERVAL_MONTHS[frequency];
   const monthOffset =
     frequency === "YEARLY" ? depositCalendarMonth - getCalendarMonth(startDate) : 0;
   const monthIndex = getMonthIndex(startDate) + monthOffset;

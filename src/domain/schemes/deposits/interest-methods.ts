@@ -1,4 +1,5 @@
 import {
+  buildMonthEnd,
   countDaysInMonth,
   getDayOfMonth,
   getMonthIndex,
@@ -6,8 +7,9 @@ import {
   MONTHS_PER_YEAR,
   type IsoDate,
 } from "@/domain/calendar/dates";
+import { getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
 
-import { buildMonthEnd, DAYS_PER_YEAR } from "./accrual-calendar";
+import { DAYS_PER_YEAR } from "./accrual-calendar";
 
 /** How a running account earns interest and when the interest is credited. */
 export interface InterestMethod {
@@ -70,7 +72,7 @@ export function createLowestBalanceMethod(
   depositDay: number,
   { cutoffDay, isCreditRounded, minBalance = 0 }: LowestBalanceRule,
 ): InterestMethod {
-  const monthlyRate = annualRate / 100 / MONTHS_PER_YEAR;
+  const monthlyRate = getNominalMonthlyRate(annualRate);
   const isDepositByCutoff = depositDay <= cutoffDay;
   const endMonthIndex = getMonthIndex(endDate);
   const firstMonthIndex = getMonthIndex(startDate) + (getDayOfMonth(startDate) > cutoffDay ? 1 : 0);

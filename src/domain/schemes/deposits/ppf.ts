@@ -1,11 +1,17 @@
 import { z } from "zod";
 
-import { addYears, getMonthIndex, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
+import {
+  addYears,
+  buildMonthEnd,
+  getMonthIndex,
+  MONTHS_PER_YEAR,
+  type IsoDate,
+} from "@/domain/calendar/dates";
 import { getFinancialYear, getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import { buildMonthEnd, getPeriodEndIndex } from "./accrual-calendar";
+import { getPeriodEndIndex } from "./accrual-calendar";
 import { DEPOSIT_RULES } from "./deposit-rules";
 import { getDepositTiming, scheduledDepositInputSchema } from "./deposit-schedule";
 import { createLowestBalanceMethod } from "./interest-methods";

@@ -1,10 +1,16 @@
 import { z } from "zod";
 
-import { buildDate, getDayOfMonth, getMonthIndex, MONTHS_PER_YEAR } from "@/domain/calendar/dates";
+import {
+  buildDate,
+  buildMonthEnd,
+  getDayOfMonth,
+  getMonthIndex,
+  MONTHS_PER_YEAR,
+} from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import { buildMonthEnd, DAYS_IN_MARCH, isMarch } from "./accrual-calendar";
+import { DAYS_IN_MARCH, isMarch } from "./accrual-calendar";
 import { calculateCompoundGrowth, PERIODS_PER_YEAR } from "./compound-growth";
 import { depositInputSchema, providerSchema } from "./deposit-input";
 import { LedgerBuilder } from "./ledger-builder";

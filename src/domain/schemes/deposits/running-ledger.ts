@@ -1,9 +1,9 @@
-import { buildDate, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
+import { buildDate, buildMonthEnd, getMonthIndex, type IsoDate } from "@/domain/calendar/dates";
 import { countEntriesThrough, type Ledger, type LedgerEntry } from "@/domain/ledger/ledger";
 import { roundToRupee } from "@/domain/money/rounding";
-import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
+import { buildMaturedLedger, type PassbookBalance } from "@/domain/schemes/passbook-balance";
 
-import { buildMonthEnd, getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
+import { getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
 import { getDepositInMonth, type DepositSchedule } from "./deposit-schedule";
 import type { InterestMethod } from "./interest-methods";
 import { LedgerBuilder } from "./ledger-builder";
@@ -71,12 +71,7 @@ function buildEntriesAfterPassbook(
   account: RunningAccount,
   passbook: PassbookBalance,
 ): LedgerEntry[] {
-  const { startDate, endDate, schedule, method } = account;
-  if (passbook.date >= endDate) {
-    return [
-      { date: passbook.date, contribution: 0, interest: 0, payout: 0, balance: passbook.amount },
-    ];
-  }
+  const { startDate, schedule, method } = account;
   const passbookMonthIndex = getMonthIndex(passbook.date);
   // A balance at a month's close includes any credit of that day.
   const isMonthEnd = passbook.date === buildMonthEnd(passbookMonthIndex);
@@ -99,17 +94,20 @@ export function buildRunningLedger(
   account: RunningAccount,
   passbook: PassbookBalance | null,
 ): Ledger {
-  if (passbook !== null) {
+  if (passbook === null) {
+    const { firstMonthIndex, day } = account.schedule;
     return {
-      openingDate: passbook.date,
-      openingBalance: passbook.amount,
-      entries: buildEntriesAfterPassbook(account, passbook),
+      openingDate: buildDate(firstMonthIndex, day),
+      openingBalance: 0,
+      entries: buildEntries(account, firstMonthIndex, 0),
     };
   }
-  const { firstMonthIndex, day } = account.schedule;
+  if (passbook.date >= account.endDate) {
+    return buildMaturedLedger(passbook);
+  }
   return {
-    openingDate: buildDate(firstMonthIndex, day),
-    openingBalance: 0,
-    entries: buildEntries(account, firstMonthIndex, 0),
+    openingDate: passbook.date,
+    openingBalance: passbook.amount,
+    entries: buildEntriesAfterPassbook(account, passbook),
   };
 }

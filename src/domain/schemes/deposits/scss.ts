@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   addYears,
   buildDate,
+  buildMonthEnd,
   countDaysBetween,
   getMonthIndex,
   MONTHS_PER_QUARTER,
@@ -12,7 +13,7 @@ import type { Ledger } from "@/domain/ledger/ledger";
 import { roundToRupee } from "@/domain/money/rounding";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import { buildMonthEnd, getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
+import { getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
 import { PERIODS_PER_YEAR } from "./compound-growth";
 import { singleDepositInputSchema } from "./deposit-input";
 import { LedgerBuilder } from "./ledger-builder";

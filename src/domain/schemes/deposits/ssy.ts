@@ -1,10 +1,14 @@
 import { z } from "zod";
 
-import { addYears, countMonthsBetween, MONTHS_PER_YEAR } from "@/domain/calendar/dates";
+import {
+  addYears,
+  buildMonthEnd,
+  countMonthsBetween,
+  MONTHS_PER_YEAR,
+} from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
-import { buildMonthEnd } from "./accrual-calendar";
 import { DEPOSIT_RULES } from "./deposit-rules";
 import { getDepositTiming, scheduledDepositInputSchema } from "./deposit-schedule";
 import { createLowestBalanceMethod } from "./interest-methods";

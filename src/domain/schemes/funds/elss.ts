@@ -1,15 +1,15 @@
 import { z } from "zod";
 
 import { addYears, MONTHS_PER_YEAR, type IsoDate } from "@/domain/calendar/dates";
-import type { TaxRules } from "@/domain/income-tax/tax-rule-types";
-import { getDefaultTaxYear, getTaxRules } from "@/domain/income-tax/tax-rules";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
 import { sumEntries, type Ledger } from "@/domain/ledger/ledger";
 import { groupByFinancialYear } from "@/domain/ledger/ledger-years";
 import { roundToRupee, roundToTenRupees } from "@/domain/money/rounding";
+import { getEffectiveMonthlyRate, getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { FUND_RULES, fundInputSchema } from "./fund-input";
-import { buildFundLedger, getEffectiveMonthlyRate, getNominalMonthlyRate } from "./fund-ledger";
+import { buildFundLedger } from "./fund-ledger";
 
 export const elssInputSchema = fundInputSchema.extend({
   frequency: z.enum(["MONTHLY", "ONE_TIME"]),
@@ -43,10 +43,6 @@ export interface ElssResult extends SchemeResult {
   readonly totalTaxSaved: number;
   readonly gainsTax: GainsTax;
   readonly valueAfterTax: number;
-}
-
-export function getNearestTaxRules(date: IsoDate): TaxRules {
-  return getTaxRules(getDefaultTaxYear(date).fy);
 }
 
 /** Section 80C, for `investment` in the financial year of `date`. */

@@ -8,7 +8,7 @@ import {
   type IsoDate,
 } from "@/domain/calendar/dates";
 import type { Ledger, LedgerEntry } from "@/domain/ledger/ledger";
-import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
+import { buildMaturedLedger, type PassbookBalance } from "@/domain/schemes/passbook-balance";
 
 /** The cash flows of a market-linked account. Each falls at the start of a month of the term. */
 interface FundPlan {
@@ -27,16 +27,6 @@ interface FundPlan {
 
 // A smaller remainder after a withdrawal is floating-point error.
 const HALF_PAISA = 0.005;
-
-/** The convention of SIP, SWP and NPS projections: one twelfth of `annualRate`, as a fraction. */
-export function getNominalMonthlyRate(annualRate: number): number {
-  return annualRate / 100 / MONTHS_PER_YEAR;
-}
-
-/** The convention of one-time investments: the fraction that compounds to `annualRate` in a year. */
-export function getEffectiveMonthlyRate(annualRate: number): number {
-  return (1 + annualRate / 100) ** (1 / MONTHS_PER_YEAR) - 1;
-}
 
 /** Months from `startDate` to `date`, with the last part month as a fraction of its days. */
 function countFractionalMonths(startDate: IsoDate, date: IsoDate): number {
@@ -95,15 +85,6 @@ function listFundEntries(
   const date = addMonths(startDate, lastOffset);
   entries.push({ date, contribution: 0, interest, payout: 0, balance: balance + interest });
   return entries;
-}
-
-/** The ledger of an account whose term ended on or before the date of its passbook balance. */
-export function buildMaturedLedger({ amount, date }: PassbookBalance): Ledger {
-  return {
-    openingDate: date,
-    openingBalance: amount,
-    entries: [{ date, contribution: 0, interest: 0, payout: 0, balance: amount }],
-  };
 }
 
 /**

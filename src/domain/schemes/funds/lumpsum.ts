@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import type { Ledger } from "@/domain/ledger/ledger";
+import { getEffectiveMonthlyRate } from "@/domain/schemes/monthly-rate";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { goalFundInputSchema } from "./fund-input";
-import { buildFundLedger, getEffectiveMonthlyRate } from "./fund-ledger";
+import { buildFundLedger } from "./fund-ledger";
 import { solveGoalInvestment } from "./goal";
 
 export const lumpsumInputSchema = goalFundInputSchema.extend({

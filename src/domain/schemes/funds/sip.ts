@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import { getLastEntry, type Ledger } from "@/domain/ledger/ledger";
+import { getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { goalFundInputSchema } from "./fund-input";
-import { buildFundLedger, getNominalMonthlyRate } from "./fund-ledger";
+import { buildFundLedger } from "./fund-ledger";
 import { solveGoalInvestment } from "./goal";
 
 export const sipInputSchema = goalFundInputSchema.extend({

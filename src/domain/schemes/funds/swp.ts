@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import type { IsoDate } from "@/domain/calendar/dates";
 import type { Ledger } from "@/domain/ledger/ledger";
+import { getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { fundInputSchema } from "./fund-input";
-import { buildFundLedger, getNominalMonthlyRate } from "./fund-ledger";
+import { buildFundLedger } from "./fund-ledger";
 
 export const swpInputSchema = fundInputSchema.extend({
   principal: z.number(),

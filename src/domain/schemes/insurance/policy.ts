@@ -1,8 +1,7 @@
 import { z } from "zod";
 
 import {
-  buildDate,
-  countDaysInMonth,
+  buildMonthEnd,
   getCalendarMonth,
   getMonthIndex,
   isoDateSchema,
@@ -56,7 +55,7 @@ export function buildPolicyLedger({ startDate, age }: PolicyInput, rules: Policy
     renewalDay: 1,
     renewalPayment: rules.yearlyPremium,
     intervalMonths: MONTHS_PER_YEAR,
-    endDate: buildDate(lastMonthIndex, countDaysInMonth(lastMonthIndex)),
+    endDate: buildMonthEnd(lastMonthIndex),
   });
 }
 

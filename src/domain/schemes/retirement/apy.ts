@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { addYears, getDayOfMonth, getMonthIndex, isoDateSchema } from "@/domain/calendar/dates";
+import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { buildPaymentLedger } from "@/domain/schemes/insurance/payment-ledger";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
@@ -30,8 +31,6 @@ export interface ApyResult extends SchemeResult {
   /** Whether present and past income-tax payers are barred from joining on `startDate`. */
   readonly excludesTaxpayers: boolean;
 }
-
-const INTERVAL_MONTHS = { MONTHLY: 1, QUARTERLY: 3, HALF_YEARLY: 6 };
 
 /** The column of `monthlyPension` in the chart's rows and in `nomineeCorpusByPension`. */
 function getPensionIndex(monthlyPension: number): number {

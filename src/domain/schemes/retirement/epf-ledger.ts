@@ -1,5 +1,6 @@
 import {
   buildDate,
+  buildMonthEnd,
   getDayOfMonth,
   getMonthIndex,
   MONTHS_PER_YEAR,
@@ -8,8 +9,8 @@ import {
 import { getFinancialYear, getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import type { Ledger, LedgerEntry } from "@/domain/ledger/ledger";
 import { roundToRupee } from "@/domain/money/rounding";
-import { buildMaturedLedger, getNominalMonthlyRate } from "@/domain/schemes/funds/fund-ledger";
-import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
+import { getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
+import { buildMaturedLedger, type PassbookBalance } from "@/domain/schemes/passbook-balance";
 
 import epfRules from "./epf-rules.json";
 import type { EpfSplit } from "./epf-split";
@@ -68,7 +69,6 @@ export function buildRunningBalanceLedger(
 
   const monthlyRate = getNominalMonthlyRate(annualRate);
   const firstYearEnd = getFinancialYearEnd(getFinancialYear(openingDate));
-  const yearEndDay = getDayOfMonth(firstYearEnd);
   const nextCreditIndex = Math.max(firstMonthIndex, getNextCreditMonthIndex(openingDate));
   const entries: LedgerEntry[] = [];
   let marchIndex = getMonthIndex(firstYearEnd);
@@ -83,7 +83,7 @@ export function buildRunningBalanceLedger(
       entries.push({ date, contribution, interest: 0, payout: 0, balance });
     }
     if (monthIndex === marchIndex) {
-      const yearEnd = buildDate(monthIndex, yearEndDay);
+      const yearEnd = buildMonthEnd(monthIndex);
       const interest = roundToRupee(balanceSum * monthlyRate);
       if (interest > 0 && yearEnd > openingDate) {
         balance += interest;

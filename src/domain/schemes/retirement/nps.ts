@@ -4,7 +4,8 @@ import { countMonthsBetween, MONTHS_PER_YEAR, type IsoDate } from "@/domain/cale
 import { getFinancialYear, getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import type { Ledger } from "@/domain/ledger/ledger";
 import { fundInputSchema } from "@/domain/schemes/funds/fund-input";
-import { buildFundLedger, getNominalMonthlyRate } from "@/domain/schemes/funds/fund-ledger";
+import { buildFundLedger } from "@/domain/schemes/funds/fund-ledger";
+import { getNominalMonthlyRate } from "@/domain/schemes/monthly-rate";
 import { buildSchemeResult, type SchemeResult } from "@/domain/schemes/scheme-result";
 
 import npsRules from "./nps-rules.json";

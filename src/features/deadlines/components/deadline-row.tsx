@@ -8,12 +8,12 @@ import { saveReminder, useReminderStore } from "@/core/stores/reminder-store";
 import type { IsoDate } from "@/domain/calendar/dates";
 import type { FinancialYear } from "@/domain/calendar/financial-year";
 import type { Deadline } from "@/domain/income-tax/deadlines";
+import { DateTile } from "@/shared/components/date-tile";
 import { ListRow } from "@/shared/components/list-row";
 import type { Tone } from "@/shared/theme/tones";
 import { useLayout } from "@/shared/theme/use-layout";
 
 import { describeDeadline, isWindowOpen } from "../deadline-wording";
-import { DateTile } from "./date-tile";
 import { ReminderToggle } from "./reminder-toggle";
 import { useReminderSchedule } from "../hooks/use-reminder-schedule";
 

@@ -4,8 +4,10 @@ import { hasEnabledReminder } from "@/core/reminders/deadline-reminders";
 import { useReminderStore } from "@/core/stores/reminder-store";
 import { useSettingsStore } from "@/core/stores/settings-store";
 import type { Deadline } from "@/domain/income-tax/deadlines";
+import { ChipGroup } from "@/shared/components/chip-group";
 import { TabScreen } from "@/shared/components/tab-screen";
 import { Text } from "@/shared/components/text";
+import { useTaxYearOptions } from "@/shared/forms/use-tax-year-options";
 
 import { AdvanceTaxSection } from "../components/advance-tax-section";
 import { DeadlineSection } from "../components/deadline-section";
@@ -14,7 +16,6 @@ import { NoDeadlineHero } from "../components/no-deadline-hero";
 import { NotificationNotice } from "../components/notification-notice";
 import { OutdatedYearsNotice } from "../components/outdated-years-notice";
 import { SalaryReminderSection } from "../components/salary-reminder-section";
-import { YearChips } from "../components/year-chips";
 import { useYearDeadlines } from "../hooks/use-year-deadlines";
 
 function useHasEnabledToggle(deadlines: readonly Deadline[]): boolean {
@@ -25,11 +26,17 @@ function useHasEnabledToggle(deadlines: readonly Deadline[]): boolean {
 
 export function DeadlinesScreen(): ReactElement {
   const { selectedYear, selectYear, upcomingDeadlines, pastDeadlines } = useYearDeadlines();
+  const yearOptions = useTaxYearOptions();
   const hasEnabledToggle = useHasEnabledToggle(upcomingDeadlines);
 
   return (
     <TabScreen title="Tax deadlines">
-      <YearChips selectedYear={selectedYear} onSelectYear={selectYear} />
+      <ChipGroup
+        label="Financial year"
+        options={yearOptions}
+        value={selectedYear}
+        onChange={selectYear}
+      />
       <OutdatedYearsNotice />
       {upcomingDeadlines.length > 0 ? (
         <NextDeadlineHero deadline={upcomingDeadlines[0]} selectedYear={selectedYear} />

@@ -6,7 +6,7 @@ import { Row } from "@/shared/components/stack";
 import { LiveFigure } from "@/shared/forms/live-figure";
 import { useKeyboardVisibility } from "@/shared/forms/use-keyboard-visibility";
 
-import { describeGst, formatGstFigures, formatGstHeadline } from "../gst-description";
+import { describeGst, formatGstFigures, formatGstHeadline } from "../describe-gst";
 
 interface GstActionsProps {
   /** `null` while the form is invalid. */

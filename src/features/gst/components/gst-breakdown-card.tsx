@@ -5,8 +5,8 @@ import { Divider } from "@/shared/components/stack";
 import { ValueRow } from "@/shared/components/value-row";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
-import { formatGstFigures } from "../gst-description";
-import { gstFormSchema } from "../gst-form-schema";
+import { formatGstFigures } from "../describe-gst";
+import { gstFormSchema } from "../gst-form";
 
 /** The lines of an invoice. Renders nothing while the form is invalid. */
 export function GstBreakdownCard(): ReactElement | null {

@@ -7,13 +7,14 @@ import { Notice } from "@/shared/components/notice";
 import { formatDate } from "@/shared/format/dates";
 import { formatPercent } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { NumberField } from "@/shared/forms/number-field";
 
-import { MODE_LABELS, SUPPLY_LABELS } from "../gst-description";
-import { SLAB_RATES, type GstFormValues } from "../gst-form-schema";
+import { MODE_LABELS, SUPPLY_LABELS } from "../describe-gst";
+import { SLAB_RATES, type GstFormValues } from "../gst-form";
 
-const MODE_OPTIONS = Object.entries(MODE_LABELS).map(([value, label]) => ({ value, label }));
-const SUPPLY_OPTIONS = Object.entries(SUPPLY_LABELS).map(([value, label]) => ({ value, label }));
+const MODE_OPTIONS = buildChoiceOptions(MODE_LABELS);
+const SUPPLY_OPTIONS = buildChoiceOptions(SUPPLY_LABELS);
 const RATE_OPTIONS = [
   ...SLAB_RATES.map((rate) => ({ value: rate, label: formatPercent(rate) })),
   { value: "CUSTOM", label: "Custom" },

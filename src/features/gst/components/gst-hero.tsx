@@ -4,8 +4,8 @@ import { Hero } from "@/shared/components/hero";
 import { formatPercent } from "@/shared/format/numbers";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
-import { formatGstFigures, formatGstHeadline } from "../gst-description";
-import { gstFormSchema } from "../gst-form-schema";
+import { formatGstFigures, formatGstHeadline } from "../describe-gst";
+import { gstFormSchema } from "../gst-form";
 
 export function GstHero(): ReactElement {
   const input = useParsedInput(gstFormSchema);

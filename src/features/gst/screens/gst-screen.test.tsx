@@ -2,14 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
 import { createFakeServices } from "@test/fakes/fake-services";
-import { renderApp } from "@test/render-app";
+import { renderCalculator } from "@test/render-app";
 import { pressButton, replaceText, saveAsAccount, selectOption } from "@test/user-actions";
-
-async function renderGstScreen(services) {
-  const user = await renderApp(services);
-  await pressButton(user, "GST");
-  return user;
-}
 
 async function showKeyboard() {
   const event = { endCoordinates: { screenX: 0, screenY: 544, width: 390, height: 300 } };
@@ -20,7 +14,7 @@ async function showKeyboard() {
 }
 
 it("shows the retirement date of a retired slab", async () => {
-  const user = await renderGstScreen();
+  const user = await renderCalculator("GST");
 
   await selectOption(user, "12%");
 
@@ -28,7 +22,7 @@ it("shows the retirement date of a retired slab", async () => {
 });
 
 it("applies a custom rate", async () => {
-  const user = await renderGstScreen();
+  const user = await renderCalculator("GST");
   await selectOption(user, "Custom");
 
   await replaceText(user, "Custom rate", "0.25");
@@ -37,7 +31,7 @@ it("applies a custom rate", async () => {
 });
 
 it("disables Share and Save while a field is invalid", async () => {
-  const user = await renderGstScreen();
+  const user = await renderCalculator("GST");
 
   await replaceText(user, "Amount", "-500");
 
@@ -46,7 +40,7 @@ it("disables Share and Save while a field is invalid", async () => {
 });
 
 it("repeats the headline in the footer while the keyboard is visible", async () => {
-  await renderGstScreen();
+  await renderCalculator("GST");
 
   await showKeyboard();
 
@@ -55,7 +49,7 @@ it("repeats the headline in the footer while the keyboard is visible", async () 
 
 it("shares the split to the paisa", async () => {
   const services = createFakeServices();
-  const user = await renderGstScreen(services);
+  const user = await renderCalculator("GST", services);
   await selectOption(user, "Between states");
 
   await pressButton(user, "Share");
@@ -64,7 +58,7 @@ it("shares the split to the paisa", async () => {
 });
 
 it("updates the account that it has just saved", async () => {
-  const user = await renderGstScreen();
+  const user = await renderCalculator("GST");
   await saveAsAccount(user, "Invoice");
   await replaceText(user, "Amount", "500");
 

@@ -15,7 +15,7 @@ import { formatRupees } from "@/shared/format/numbers";
 import { NextEventRow } from "./next-event-row";
 import { PlanNotice } from "./plan-notice";
 import { RunningAccountCard } from "./running-account-card";
-import { ACCOUNT_TERMS } from "../account-terms";
+import { ACCOUNT_LABELS } from "../account-labels";
 
 /** A saved account's state today. Null for a type without a ledger. */
 export function AccountTodayCard({ account }: { readonly account: Account }): ReactElement | null {
@@ -47,7 +47,7 @@ export function AccountTodayCard({ account }: { readonly account: Account }): Re
         <Notice
           tone="success"
           icon="check-circle-outline"
-          title={`${ACCOUNT_TERMS[account.type].ended} on ${endDateText}`}
+          title={`${ACCOUNT_LABELS[account.type].ended} on ${endDateText}`}
         >
           It no longer counts in your totals.
         </Notice>

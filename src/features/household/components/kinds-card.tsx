@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ACCOUNT_KINDS, type AccountKind } from "@/domain/household/account-kinds";
 import type { Holding } from "@/domain/household/holdings";
 import { sumKindHoldings, type Totals } from "@/domain/household/totals";
-import { sumAmounts } from "@/domain/income-tax/sum-amounts";
+import { sumAmounts } from "@/domain/money/sum-amounts";
 import type { ChartSeries } from "@/shared/charts/chart-series";
 import { DonutChart, type DonutSlice } from "@/shared/charts/donut-chart";
 import { Card } from "@/shared/components/card";

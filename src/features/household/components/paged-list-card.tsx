@@ -1,14 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { ListCard } from "@/shared/components/card";
 import { LinkButton } from "@/shared/components/link-button";
 import { SpreadRow } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
+import { usePagination } from "@/shared/components/use-pagination";
 import { formatDecimal } from "@/shared/format/numbers";
 import { CARD_PADDING } from "@/shared/theme/metrics";
 
-const INITIAL_ROW_COUNT = 6;
-const PAGE_ROW_COUNT = 25;
+const PAGE_SIZES = { firstPageSize: 6, pageSize: 25 };
 
 interface PagedListCardProps<Item> {
   readonly title: string;
@@ -25,10 +25,10 @@ export function PagedListCard<Item>({
   items,
   renderRow,
 }: PagedListCardProps<Item>): ReactElement {
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const { rowLimit, nextRowLimit, showNextPage } = usePagination(PAGE_SIZES);
   // The link is as tall as a row, so it never replaces a single one.
   const rowCount = items.length > rowLimit + 1 ? rowLimit : items.length;
-  const linkLabel = `Show ${Math.min(PAGE_ROW_COUNT, items.length - rowCount)} more`;
+  const linkLabel = `Show ${Math.min(nextRowLimit, items.length) - rowCount} more`;
   return (
     <ListCard title={title} trailing={trailing}>
       {items.slice(0, rowCount).map(renderRow)}
@@ -38,7 +38,7 @@ export function PagedListCard<Item>({
             label={linkLabel}
             accessibleLabel={`${linkLabel}, ${title}`}
             trailingIcon="chevron-down"
-            onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
+            onPress={showNextPage}
           />
           <Text variant="caption" color="$textMuted">
             {formatDecimal(rowCount)} of {formatDecimal(items.length)}

@@ -15,8 +15,8 @@ import { formatPercent, formatRupees } from "@/shared/format/numbers";
 import { useLayout } from "@/shared/theme/use-layout";
 
 import { NextEventRow } from "./next-event-row";
-import { ACCOUNT_TERMS } from "../account-terms";
-import { formatTimeLeft } from "../event-wording";
+import { ACCOUNT_LABELS } from "../account-labels";
+import { formatRemainingTime } from "../event-wording";
 
 interface RunningAccountCardProps {
   readonly account: LedgerAccount;
@@ -26,7 +26,7 @@ interface RunningAccountCardProps {
 export function RunningAccountCard({ account, snapshot }: RunningAccountCardProps): ReactElement {
   const today = useToday();
   const { cardContentWidth } = useLayout();
-  const terms = ACCOUNT_TERMS[account.type];
+  const labels = ACCOUNT_LABELS[account.type];
   const progress = calculateTermProgress(snapshot, today);
   return (
     <Card
@@ -35,14 +35,14 @@ export function RunningAccountCard({ account, snapshot }: RunningAccountCardProp
     >
       <Column gap="$half">
         <Text variant="small" color="$textMuted">
-          {terms.balance}
+          {labels.balance}
         </Text>
         <FittedText size="title" maxWidth={cardContentWidth}>
           {formatRupees(snapshot.balance)}
         </FittedText>
-        {terms.balanceNote !== undefined && (
+        {labels.balanceNote !== undefined && (
           <Text variant="caption" color="$textMuted">
-            {terms.balanceNote}
+            {labels.balanceNote}
           </Text>
         )}
       </Column>
@@ -53,7 +53,7 @@ export function RunningAccountCard({ account, snapshot }: RunningAccountCardProp
             Since {formatMonth(snapshot.startDate)}
           </Text>
           <Text variant="caption" color="$textMuted">
-            {formatTimeLeft(snapshot.endDate, today)}
+            {formatRemainingTime(snapshot.endDate, today)}
           </Text>
         </SpreadRow>
       </Column>

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import { useStackNavigation } from "@/core/navigation/routes";
+import { getDeadlineTitle } from "@/core/reminders/deadline-text";
 import { useProfile } from "@/core/stores/profile-store";
 import { getYear } from "@/domain/calendar/dates";
 import { isInflow } from "@/domain/household/account-events";
 import type { HoldingEvent, TimelineEvent, TimelineMonth } from "@/domain/household/timeline";
 import type { Deadline } from "@/domain/income-tax/deadlines";
-import { getDeadlineTitle } from "@/features/deadlines";
 import { formatMonthName } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { IsoDate } from "@/domain/calendar/dates";
-import { DateTile } from "@/features/deadlines";
+import { DateTile } from "@/shared/components/date-tile";
 import { FittedText } from "@/shared/components/fitted-text";
 import { Column, Row, SpreadRow } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";

@@ -16,7 +16,7 @@ export function ExampleCard({
   scenario,
   rows,
   result,
-  takeaway,
+  conclusion,
   preset,
 }: WorkedExample): ReactElement {
   const resultWidth = useLayout().cardContentWidth - 2 * CARD_PADDING;
@@ -32,9 +32,9 @@ export function ExampleCard({
           {result.value}
         </FittedText>
       </Column>
-      {takeaway !== undefined && (
+      {conclusion !== undefined && (
         <Notice tone="success" icon="lightbulb-on-outline">
-          {takeaway}
+          {conclusion}
         </Notice>
       )}
       {preset && (

@@ -2,20 +2,16 @@ import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
 import { calculateFd } from "@/domain/schemes/deposits/fd";
 import { calculateRd } from "@/domain/schemes/deposits/rd";
 import { calculateSavings } from "@/domain/schemes/deposits/savings";
+import { formatSectionName } from "@/features/income-tax";
 import { formatDuration } from "@/shared/format/dates";
 import { formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import type { Guide, GuideContext } from "./guide";
-import {
-  describe80C,
-  describeInterestTax,
-  formatDepositGrowth,
-  formatSection,
-} from "./guide-wording";
+import { describe80C, describeInterestTax, formatDepositGrowth } from "./guide-wording";
 
-export function buildSavingsGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildSavingsGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const { postOffice } = DEPOSIT_RULES.savings;
-  const preset = getPreset("BANK_SAVINGS");
+  const preset = getPresetRate("BANK_SAVINGS");
   const account = calculateSavings({
     startDate: today,
     annualRate: preset.rate,
@@ -46,14 +42,14 @@ export function buildSavingsGuide({ today, taxRules, getPreset }: GuideContext):
     },
     taxNotes: [
       describeInterestTax(taxRules),
-      `Under 60, that deduction is ${formatRupees(taxRules.deductionCaps.interest80TTA)} of savings interest, under ${formatSection(taxRules, "interest80TTA")}.`,
+      `Under 60, that deduction is ${formatRupees(taxRules.deductionCaps.interest80TTA)} of savings interest, under ${formatSectionName("interest80TTA", taxRules)}.`,
     ],
   };
 }
 
-export function buildFdGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildFdGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const { bank, postOffice, taxSaverYears } = DEPOSIT_RULES.fd;
-  const preset = getPreset("BANK_FD");
+  const preset = getPresetRate("BANK_FD");
   const tenureYears = 5;
   const deposit = calculateFd({
     startDate: today,
@@ -95,9 +91,9 @@ export function buildFdGuide({ today, taxRules, getPreset }: GuideContext): Guid
   };
 }
 
-export function buildRdGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildRdGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const { bank, postOffice } = DEPOSIT_RULES.rd;
-  const preset = getPreset("BANK_RD");
+  const preset = getPresetRate("BANK_RD");
   const terms = { instalment: 5000, tenureMonths: 60 };
   const deposit = calculateRd({
     ...terms,

@@ -1,6 +1,6 @@
 import type { CalculatorType } from "@/domain/calculator-type";
 import type { IsoDate } from "@/domain/calendar/dates";
-import { getDefaultTaxYear, getTaxRules } from "@/domain/income-tax/tax-rules";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
 
 import { buildFdGuide, buildRdGuide, buildSavingsGuide } from "./bank-guides";
 import { buildElssGuide, buildLumpsumGuide, buildSipGuide, buildSwpGuide } from "./fund-guides";
@@ -43,8 +43,8 @@ const GUIDE_BUILDERS: Record<CalculatorType, (context: GuideContext) => Guide> =
 export function buildGuide(
   type: CalculatorType,
   today: IsoDate,
-  getPreset: GuideContext["getPreset"],
+  getPresetRate: GuideContext["getPresetRate"],
 ): Guide {
-  const taxRules = getTaxRules(getDefaultTaxYear(today).fy);
-  return GUIDE_BUILDERS[type]({ today, taxRules, getPreset });
+  const taxRules = getNearestTaxRules(today);
+  return GUIDE_BUILDERS[type]({ today, taxRules, getPresetRate });
 }

@@ -28,8 +28,8 @@ function formatFundGrowth(fund: SchemeResult): Pick<WorkedExample, "rows" | "res
   };
 }
 
-export function buildSipGuide({ today, taxRules, getPreset }: GuideContext): Guide {
-  const preset = getPreset("EQUITY_FUND");
+export function buildSipGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
+  const preset = getPresetRate("EQUITY_FUND");
   const input = {
     ...NEW_INVESTMENT,
     startDate: today,
@@ -52,7 +52,7 @@ export function buildSipGuide({ today, taxRules, getPreset }: GuideContext): Gui
     example: {
       scenario: `You invest ${formatRupees(input.monthlyInstalment)} a month for ${input.years} years and earn ${preset.rate}% a year.`,
       ...formatFundGrowth(calculateSip(input)),
-      takeaway: `Raise the instalment by ${stepUpPercent}% every year, and it reaches ${formatRupees(steppedFund.finalBalance)}.`,
+      conclusion: `Raise the instalment by ${stepUpPercent}% every year, and it reaches ${formatRupees(steppedFund.finalBalance)}.`,
       preset,
     },
     limits: FUND_LIMITS,
@@ -63,8 +63,8 @@ export function buildSipGuide({ today, taxRules, getPreset }: GuideContext): Gui
   };
 }
 
-export function buildLumpsumGuide({ today, taxRules, getPreset }: GuideContext): Guide {
-  const preset = getPreset("EQUITY_FUND");
+export function buildLumpsumGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
+  const preset = getPresetRate("EQUITY_FUND");
   const input = {
     ...NEW_INVESTMENT,
     startDate: today,
@@ -85,7 +85,7 @@ export function buildLumpsumGuide({ today, taxRules, getPreset }: GuideContext):
     example: {
       scenario: `You invest ${formatRupeesBriefly(input.principal)} for ${input.years} years and earn ${preset.rate}% a year.`,
       ...formatFundGrowth(calculateLumpsum(input)),
-      takeaway: `Stay twice as long, and it reaches ${formatRupees(longerFund.finalBalance)}.`,
+      conclusion: `Stay twice as long, and it reaches ${formatRupees(longerFund.finalBalance)}.`,
       preset,
     },
     limits: FUND_LIMITS,
@@ -93,8 +93,8 @@ export function buildLumpsumGuide({ today, taxRules, getPreset }: GuideContext):
   };
 }
 
-export function buildSwpGuide({ today, taxRules, getPreset }: GuideContext): Guide {
-  const preset = getPreset("SWP");
+export function buildSwpGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
+  const preset = getPresetRate("SWP");
   const input = {
     startDate: today,
     annualRate: preset.rate,
@@ -131,9 +131,9 @@ export function buildSwpGuide({ today, taxRules, getPreset }: GuideContext): Gui
   };
 }
 
-export function buildElssGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildElssGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const { lockInYears, minAmount } = FUND_RULES.elss;
-  const preset = getPreset("EQUITY_FUND");
+  const preset = getPresetRate("EQUITY_FUND");
   const slabRate = 30;
   const fund = calculateElss({
     startDate: today,
@@ -156,7 +156,7 @@ export function buildElssGuide({ today, taxRules, getPreset }: GuideContext): Gu
     example: {
       scenario: `You invest ${formatRupeesBriefly(fund.totalPaidIn)} once, for ${lockInYears} years, and earn ${preset.rate}% a year.`,
       ...formatFundGrowth(fund),
-      takeaway: `In the old regime’s ${slabRate}% slab, with 80C otherwise unused, you also save ${formatRupees(fund.yearlyTaxSaved)} in tax.`,
+      conclusion: `In the old regime’s ${slabRate}% slab, with 80C otherwise unused, you also save ${formatRupees(fund.yearlyTaxSaved)} in tax.`,
       preset,
     },
     limits: {

@@ -1,5 +1,6 @@
-import type { SectionKey, TaxRules } from "@/domain/income-tax/tax-rule-types";
+import type { TaxRules } from "@/domain/income-tax/tax-rule-types";
 import type { SchemeResult } from "@/domain/schemes/scheme-result";
+import { formatSectionName } from "@/features/income-tax";
 import { formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import type { WorkedExample } from "./guide";
@@ -9,15 +10,9 @@ export function formatRupeeRange(minAmount: number, maxAmount: number): string {
   return `${formatRupeesBriefly(minAmount)} to ${formatRupeesBriefly(maxAmount)}`;
 }
 
-/** "80C, now section 123" */
-export function formatSection({ sections }: TaxRules, key: SectionKey): string {
-  const { name, newName } = sections[key];
-  return newName === null ? name : `${name}, now ${newName}`;
-}
-
 /** `subject` is singular and starts the sentence: "The deposit". */
 export function describe80C(taxRules: TaxRules, subject: string): string {
-  return `${subject} counts towards the old regime’s ${formatRupeesBriefly(taxRules.deductionCaps.c80C)} yearly deduction under ${formatSection(taxRules, "c80C")}.`;
+  return `${subject} counts towards the old regime’s ${formatRupeesBriefly(taxRules.deductionCaps.c80C)} yearly deduction under ${formatSectionName("c80C", taxRules)}.`;
 }
 
 export function describeInterestTax({ deductionCaps }: TaxRules): string {

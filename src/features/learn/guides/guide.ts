@@ -11,7 +11,7 @@ export interface WorkedExample {
   readonly scenario: string;
   readonly rows: LabelledValues;
   readonly result: Figure;
-  readonly takeaway?: string;
+  readonly conclusion?: string;
   /** The preset that the example uses, shown with its source and date. */
   readonly preset?: PresetRate;
 }
@@ -35,5 +35,5 @@ export interface Guide {
 export interface GuideContext {
   readonly today: IsoDate;
   readonly taxRules: TaxRules;
-  readonly getPreset: (key: RateKey) => PresetRate;
+  readonly getPresetRate: (key: RateKey) => PresetRate;
 }

@@ -1,13 +1,13 @@
-import { calculateValidLoan } from "@/domain/accounts/build-ledger";
 import { getYearMonth } from "@/domain/calendar/dates";
 import { MAX_LOAN_MONTHS } from "@/domain/limits";
-import type { LoanResult } from "@/domain/loans/calculate-loan";
+import { calculateValidLoan, type LoanResult } from "@/domain/loans/calculate-loan";
 import type { LoanInput, Prepayment } from "@/domain/loans/loan-input";
+import { formatSectionName } from "@/features/income-tax";
 import { formatDuration } from "@/shared/format/dates";
 import { formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import type { Guide, GuideContext, WorkedExample } from "./guide";
-import { describe80C, formatSection } from "./guide-wording";
+import { describe80C } from "./guide-wording";
 
 type LoanTerms = Omit<LoanInput, "prepayments" | "rateChanges">;
 
@@ -35,8 +35,8 @@ function formatLoanExample(terms: LoanTerms, loan: LoanResult): WorkedExample {
   };
 }
 
-export function buildHomeLoanGuide({ today, taxRules, getPreset }: GuideContext): Guide {
-  const preset = getPreset("HOME_LOAN");
+export function buildHomeLoanGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
+  const preset = getPresetRate("HOME_LOAN");
   const terms = {
     principal: 50_00_000,
     annualRate: preset.rate,
@@ -58,7 +58,7 @@ export function buildHomeLoanGuide({ today, taxRules, getPreset }: GuideContext)
     ...EMI_METHOD,
     example: {
       ...formatLoanExample(terms, loan),
-      takeaway: `Prepay ${formatRupeesBriefly(prepayment.amount)} after ${formatDuration(prepayment.month)}, and you finish ${formatDuration(loan.totalMonths - prepaidLoan.totalMonths)} sooner and save ${formatRupees(loan.totalInterest - prepaidLoan.totalInterest)}.`,
+      conclusion: `Prepay ${formatRupeesBriefly(prepayment.amount)} after ${formatDuration(prepayment.month)}, and you finish ${formatDuration(loan.totalMonths - prepaidLoan.totalMonths)} sooner and save ${formatRupees(loan.totalInterest - prepaidLoan.totalInterest)}.`,
       preset,
     },
     limits: {
@@ -66,14 +66,14 @@ export function buildHomeLoanGuide({ today, taxRules, getPreset }: GuideContext)
       "Prepayment charge": "None on a floating rate",
     },
     taxNotes: [
-      `For a home you live in, the old regime lets you deduct up to ${formatRupeesBriefly(taxRules.deductionCaps.homeLoanInterest)} of interest a year under ${formatSection(taxRules, "homeLoanInterest")}.`,
+      `For a home you live in, the old regime lets you deduct up to ${formatRupeesBriefly(taxRules.deductionCaps.homeLoanInterest)} of interest a year under ${formatSectionName("homeLoanInterest", taxRules)}.`,
       describe80C(taxRules, "The principal you repay"),
     ],
   };
 }
 
-export function buildCarLoanGuide({ today, getPreset }: GuideContext): Guide {
-  const preset = getPreset("CAR_LOAN");
+export function buildCarLoanGuide({ today, getPresetRate }: GuideContext): Guide {
+  const preset = getPresetRate("CAR_LOAN");
   const terms = {
     principal: 8_00_000,
     annualRate: preset.rate,
@@ -89,7 +89,7 @@ export function buildCarLoanGuide({ today, getPreset }: GuideContext): Guide {
     ...EMI_METHOD,
     example: {
       ...formatLoanExample(terms, loan),
-      takeaway: `Over ${formatDuration(longerLoan.totalMonths)} the EMI falls to ${formatRupees(longerLoan.emi)}, and the interest comes to ${formatRupees(longerLoan.totalInterest)}.`,
+      conclusion: `Over ${formatDuration(longerLoan.totalMonths)} the EMI falls to ${formatRupees(longerLoan.emi)}, and the interest comes to ${formatRupees(longerLoan.totalInterest)}.`,
       preset,
     },
     limits: {

@@ -24,9 +24,9 @@ function listInterestSteps(cutoffDay: number): string[] {
   ];
 }
 
-export function buildPpfGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildPpfGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.ppf;
-  const preset = getPreset("PPF");
+  const preset = getPresetRate("PPF");
   const input = {
     ...APRIL_DEPOSITS,
     startDate: today,
@@ -45,7 +45,7 @@ export function buildPpfGuide({ today, taxRules, getPreset }: GuideContext): Gui
     example: {
       scenario: `You deposit ${formatRupeesBriefly(input.deposit)} by ${rules.cutoffDay} April every year for ${rules.tenureYears} years, at ${preset.rate}%.`,
       ...formatDepositGrowth(account),
-      takeaway: `Pay on ${rules.cutoffDay + 1} April each year instead, and you end with ${formatRupees(account.finalBalance - lateAccount.finalBalance)} less.`,
+      conclusion: `Pay on ${rules.cutoffDay + 1} April each year instead, and you end with ${formatRupees(account.finalBalance - lateAccount.finalBalance)} less.`,
       preset,
     },
     limits: {
@@ -58,9 +58,9 @@ export function buildPpfGuide({ today, taxRules, getPreset }: GuideContext): Gui
   };
 }
 
-export function buildSsyGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildSsyGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.ssy;
-  const preset = getPreset("SSY");
+  const preset = getPresetRate("SSY");
   const account = calculateSsy({
     ...APRIL_DEPOSITS,
     startDate: today,

@@ -27,9 +27,9 @@ function formatPayoutRows({ totalPayout, finalBalance }: SchemeResult): Labelled
   };
 }
 
-export function buildScssGuide({ taxRules, getPreset }: GuideContext): Guide {
+export function buildScssGuide({ taxRules, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.scss;
-  const preset = getPreset("SCSS");
+  const preset = getPresetRate("SCSS");
   const account = calculateScss({
     // The first day of a quarter, so that the example has no part quarter.
     startDate: getFinancialYearStart(taxRules.fy),
@@ -63,9 +63,9 @@ export function buildScssGuide({ taxRules, getPreset }: GuideContext): Guide {
   };
 }
 
-export function buildMisGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildMisGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.mis;
-  const preset = getPreset("MIS");
+  const preset = getPresetRate("MIS");
   const account = calculateMis({
     startDate: today,
     annualRate: preset.rate,
@@ -98,9 +98,9 @@ export function buildMisGuide({ today, taxRules, getPreset }: GuideContext): Gui
   };
 }
 
-export function buildNscGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildNscGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.nsc;
-  const preset = getPreset("NSC");
+  const preset = getPresetRate("NSC");
   const certificate = calculateNsc({
     startDate: today,
     annualRate: preset.rate,
@@ -127,9 +127,9 @@ export function buildNscGuide({ today, taxRules, getPreset }: GuideContext): Gui
   };
 }
 
-export function buildKvpGuide({ today, getPreset }: GuideContext): Guide {
+export function buildKvpGuide({ today, getPresetRate }: GuideContext): Guide {
   const rules = DEPOSIT_RULES.kvp;
-  const preset = getPreset("KVP");
+  const preset = getPresetRate("KVP");
   const certificate = calculateKvp({
     startDate: today,
     annualRate: preset.rate,

@@ -2,16 +2,17 @@ import { addMonths } from "@/domain/calendar/dates";
 import { calculateEpf, EPF_RULES } from "@/domain/schemes/retirement/epf";
 import { calculateGratuity, GRATUITY_RULES } from "@/domain/schemes/retirement/gratuity";
 import { calculateNps, NPS_RULES, type NpsInput } from "@/domain/schemes/retirement/nps";
+import { formatSectionName } from "@/features/income-tax";
 import { formatDate, formatDuration } from "@/shared/format/dates";
 import { formatCount, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import type { Guide, GuideContext } from "./guide";
-import { describe80C, formatSection } from "./guide-wording";
+import { describe80C } from "./guide-wording";
 
-export function buildNpsGuide({ today, taxRules, getPreset }: GuideContext): Guide {
+export function buildNpsGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
   const { normalExit, earlyExit } = NPS_RULES;
   const { regimes, deductionCaps } = taxRules;
-  const preset = getPreset("NPS");
+  const preset = getPresetRate("NPS");
   const input: NpsInput = {
     startDate: today,
     annualRate: preset.rate,
@@ -21,7 +22,7 @@ export function buildNpsGuide({ today, taxRules, getPreset }: GuideContext): Gui
     monthlyContribution: 5000,
     stepUpPercent: 0,
     annuityPercent: 40,
-    annuityRate: getPreset("ANNUITY").rate,
+    annuityRate: getPresetRate("ANNUITY").rate,
     passbookBalance: null,
   };
   const account = calculateNps(input);
@@ -52,17 +53,17 @@ export function buildNpsGuide({ today, taxRules, getPreset }: GuideContext): Gui
       "Early exit": `${earlyExit.minAnnuityPercent}% annuity if the corpus is over ${formatRupeesBriefly(earlyExit.fullWithdrawalLimit)}`,
     },
     taxNotes: [
-      `In the old regime, your contributions count towards 80C, with a further ${formatRupees(deductionCaps.nps80CCD1B)} under ${formatSection(taxRules, "nps80CCD1B")}.`,
+      `In the old regime, your contributions count towards 80C, with a further ${formatRupees(deductionCaps.nps80CCD1B)} under ${formatSectionName("nps80CCD1B", taxRules)}.`,
       `Your employer’s contribution is deductible up to ${regimes.new.employerNpsPercent.private}% of basic + DA. In the old regime, a private employer’s is limited to ${regimes.old.employerNpsPercent.private}%.`,
       `A lump sum of up to ${NPS_RULES.taxFreeLumpSumPercent}% of the corpus is tax-free. The pension is taxed at your slab rate.`,
     ],
   };
 }
 
-export function buildEpfGuide({ today, taxRules, getPreset }: GuideContext): Guide {
-  const { wageCeilingRevisions } = EPF_RULES;
+export function buildEpfGuide({ today, taxRules, getPresetRate }: GuideContext): Guide {
+  const { wageCeilingRevisions, taxExemption } = EPF_RULES;
   const wageCeiling = wageCeilingRevisions[wageCeilingRevisions.length - 1];
-  const preset = getPreset("EPF");
+  const preset = getPresetRate("EPF");
   const input = {
     startDate: today,
     annualRate: preset.rate,
@@ -101,7 +102,7 @@ export function buildEpfGuide({ today, taxRules, getPreset }: GuideContext): Gui
     },
     taxNotes: [
       describe80C(taxRules, "Your own share"),
-      "Withdrawal is tax-free after 5 years of service. Interest on your own contributions above ₹2.5 lakh a year is taxed.",
+      `Withdrawal is tax-free after ${taxExemption.minServiceYears} years of service. Interest on your own contributions above ${formatRupeesBriefly(taxExemption.maxYearlyContribution)} a year is taxed.`,
     ],
   };
 }

@@ -41,7 +41,7 @@ function buildIncomeTaxExample({ fy, deductionCaps: { c80C, d80D } }: TaxRules):
       Cess: formatRupees(tax.new.cess),
     },
     result: { label: "Tax in the new regime", value: formatRupees(tax.new.totalTax) },
-    takeaway: `The old regime charges ${formatRupees(tax.old.totalTax)} after ${formatRupeesBriefly(c80C + d80D)} of 80C and 80D deductions.`,
+    conclusion: `The old regime charges ${formatRupees(tax.old.totalTax)} after ${formatRupeesBriefly(c80C + d80D)} of 80C and 80D deductions.`,
   };
 }
 
@@ -105,7 +105,7 @@ export function buildHraGuide({ taxRules }: GuideContext): Guide {
         [`${salaryPercent}% of basic`]: formatRupees(limits.salaryShare),
       },
       result: { label: "Tax-free HRA", value: formatRupees(exemption) },
-      takeaway: `The other ${formatRupees(taxableHra)} is taxed as salary.`,
+      conclusion: `The other ${formatRupees(taxableHra)} is taxed as salary.`,
     },
     limits: {
       "In a listed city": `${hra.metroPercent}% of basic + DA`,

@@ -1,16 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderCalculator } from "@test/render-app";
 import { pressButton, replaceText } from "@test/user-actions";
 
-async function renderNscForm() {
-  const user = await renderApp();
-  await pressButton(user, /^NSC/);
-  return user;
-}
-
 it("opens from the calculator's Help button", async () => {
-  const user = await renderNscForm();
+  const user = await renderCalculator(/^NSC/);
 
   await pressButton(user, "Help");
 
@@ -18,7 +12,7 @@ it("opens from the calculator's Help button", async () => {
 });
 
 it("returns to the form that opened it, with the typed values", async () => {
-  const user = await renderNscForm();
+  const user = await renderCalculator(/^NSC/);
   await replaceText(user, "Deposit", "25000");
   await pressButton(user, "Help");
 
@@ -28,7 +22,7 @@ it("returns to the form that opened it, with the typed values", async () => {
 });
 
 it("returns to the result that opened it", async () => {
-  const user = await renderNscForm();
+  const user = await renderCalculator(/^NSC/);
   await pressButton(user, "Calculate");
   await pressButton(user, "Help");
 

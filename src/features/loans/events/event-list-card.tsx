@@ -1,5 +1,5 @@
 import isDeepEqual from "fast-deep-equal";
-import { memo, useState, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import type { YearMonth } from "@/domain/calendar/dates";
@@ -12,12 +12,13 @@ import { ListRow } from "@/shared/components/list-row";
 import { Column } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { showErrorToast } from "@/shared/components/toast-store";
+import { usePagination } from "@/shared/components/use-pagination";
 import { formatMonth } from "@/shared/format/dates";
 import { CARD_PADDING } from "@/shared/theme/metrics";
 
 import type { EventDefinition, EventRow } from "./event-definition";
 import { listVisibleIndexes, type EventListState } from "./visible-rows";
-import { INITIAL_ROW_LIMIT, RowLimitLinks } from "../components/row-limit-links";
+import { PAGE_SIZES, PaginationLinks } from "../components/pagination-links";
 
 const LIMIT_MESSAGE = `A loan can have up to ${MAX_LOAN_EVENT_COUNT} prepayments and rate changes. Remove one to add another.`;
 
@@ -38,10 +39,10 @@ function EventList<Row extends EventRow, Values>({
 }: EventListCardProps<Row, Values>): ReactElement {
   const { title, rowNoun, emptyText, icon, tone, formatTitle, formatMode } = definition;
   const { rows, errors } = listState;
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const visibleIndexes = listVisibleIndexes(listState, rowLimit);
+  const pagination = usePagination(PAGE_SIZES);
+  const visibleIndexes = listVisibleIndexes(listState, pagination.rowLimit);
   const hasHiddenRows = visibleIndexes.length < rows.length;
-  const isUnfolded = Math.min(rowLimit, rows.length) > INITIAL_ROW_LIMIT;
+  const canCollapse = pagination.isExpanded && rows.length > PAGE_SIZES.firstPageSize;
 
   function openRow(index: number): void {
     Keyboard.dismiss();
@@ -85,13 +86,12 @@ function EventList<Row extends EventRow, Values>({
           onPress={() => openRow(index)}
         />
       ))}
-      {(hasHiddenRows || isUnfolded) && (
+      {(hasHiddenRows || canCollapse) && (
         <Column paddingHorizontal={CARD_PADDING} paddingVertical="$3">
-          <RowLimitLinks
+          <PaginationLinks
             rowNoun={title.toLowerCase()}
             rowCount={rows.length}
-            rowLimit={rowLimit}
-            onChange={setRowLimit}
+            pagination={pagination}
           />
         </Column>
       )}

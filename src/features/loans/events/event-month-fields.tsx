@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 
 import type { YearMonth } from "@/domain/calendar/dates";
 import { MAX_LOAN_MONTHS } from "@/domain/limits";
@@ -9,6 +9,7 @@ import { createIntegerSchema } from "@/shared/forms/field-schemas";
 import { MonthSheet } from "@/shared/forms/month-sheet";
 import { NumberField } from "@/shared/forms/number-field";
 import { PickerRow } from "@/shared/forms/picker-row";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import type { EventFieldsProps } from "./event-definition";
 
@@ -27,7 +28,7 @@ interface EventMonthFieldsProps extends EventFieldsProps {
 export function EventMonthFields({ startMonth, dateLabel }: EventMonthFieldsProps): ReactElement {
   const { setValue } = useFormContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const month = eventMonthSchema.safeParse(useWatch({ name: "month" })).data;
+  const month = useParsedField("month", eventMonthSchema);
   const calendarMonth = getEmiMonth(startMonth, month ?? 1);
 
   function handleSelect(selectedMonth: YearMonth): void {

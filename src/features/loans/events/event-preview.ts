@@ -6,7 +6,7 @@ import { formatMonth } from "@/shared/format/dates";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 import type { Tone } from "@/shared/theme/tones";
 
-import { describeLoanIssue } from "../loan-issue-message";
+import { describeLoanIssue } from "../describe-loan-issue";
 
 interface EventPreview {
   readonly tone: Tone;

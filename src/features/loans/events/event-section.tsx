@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useController, useWatch, type FieldError, type FieldValues } from "react-hook-form";
 
-import type { LoanFormValues } from "../loan-form-schema";
+import type { LoanFormValues } from "../loan-form";
 import type { EventDefinition, EventRow } from "./event-definition";
 import { EventListCard } from "./event-list-card";
 import { EventSheet } from "./event-sheet";

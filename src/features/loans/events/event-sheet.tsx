@@ -11,7 +11,7 @@ import { Column } from "@/shared/components/stack";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
-import { loanFieldsSchema } from "../loan-form-schema";
+import { loanFieldsSchema } from "../loan-form";
 import type { EventDefinition } from "./event-definition";
 import { previewEvent } from "./event-preview";
 

@@ -4,6 +4,7 @@ import type { z } from "zod";
 import { prepaymentSchema, type Prepayment } from "@/domain/loans/loan-input";
 import { formatAmountText } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { createAmountSchema } from "@/shared/forms/field-schemas";
 import { NumberField } from "@/shared/forms/number-field";
 
@@ -11,7 +12,7 @@ import type { EventDefinition, EventFieldsProps } from "./event-definition";
 import { EventMonthFields, eventMonthSchema } from "./event-month-fields";
 
 const MODE_LABELS = { REDUCE_TENURE: "Reduce tenure", REDUCE_EMI: "Reduce EMI" };
-const MODE_OPTIONS = Object.entries(MODE_LABELS).map(([value, label]) => ({ value, label }));
+const MODE_OPTIONS = buildChoiceOptions(MODE_LABELS);
 
 const FREQUENCIES = {
   ONE_TIME: { label: "Once", suffix: "" },

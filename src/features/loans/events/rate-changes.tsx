@@ -4,6 +4,7 @@ import type { z } from "zod";
 import { rateChangeSchema, type RateChange } from "@/domain/loans/loan-input";
 import { formatPercent } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { createRateSchema } from "@/shared/forms/field-schemas";
 import { NumberField } from "@/shared/forms/number-field";
 
@@ -11,7 +12,7 @@ import type { EventDefinition, EventFieldsProps } from "./event-definition";
 import { EventMonthFields, eventMonthSchema } from "./event-month-fields";
 
 const MODE_LABELS = { CHANGE_EMI: "Change EMI", KEEP_EMI: "Keep EMI" };
-const MODE_OPTIONS = Object.entries(MODE_LABELS).map(([value, label]) => ({ value, label }));
+const MODE_OPTIONS = buildChoiceOptions(MODE_LABELS);
 
 const rateChangeFormSchema = rateChangeSchema.extend({
   month: eventMonthSchema,

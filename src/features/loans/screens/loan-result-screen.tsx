@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { calculateValidLoan } from "@/domain/accounts/build-ledger";
 import type { CalculationOf } from "@/domain/accounts/calculation";
 import type { LoanType } from "@/domain/calculator-type";
+import { calculateValidLoan } from "@/domain/loans/calculate-loan";
 import { CalculatorResultScreen } from "@/features/accounts";
 import { Hero } from "@/shared/components/hero";
 
@@ -10,7 +10,7 @@ import { EmiChangesCard } from "../components/emi-changes-card";
 import { LoanSplitCard, LoanYearsCard } from "../components/loan-charts";
 import { LoanComparisonCard } from "../components/loan-comparison-card";
 import { LoanSummaryNotice } from "../components/loan-summary-notice";
-import { describeLoan, formatEmiHeadline, listLoanTotals } from "../loan-description";
+import { describeLoan, formatEmiHeadline, listLoanTotals } from "../describe-loan";
 
 interface LoanResultScreenProps {
   readonly calculation: CalculationOf<LoanType>;

@@ -1,15 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@test/fakes/fake-services";
-import { renderApp } from "@test/render-app";
+import { renderApp, renderCalculator } from "@test/render-app";
 import { storeAccount, storeProfile } from "@test/stored-data";
 import { openTab, pressButton, replaceText, selectOption } from "@test/user-actions";
-
-async function renderNewLoan(services) {
-  const user = await renderApp(services);
-  await pressButton(user, "Home loan");
-  return user;
-}
 
 async function renderLoanAtRowLimit() {
   const prepayments = Array.from({ length: 500 }, (_, index) => ({
@@ -37,7 +31,7 @@ async function addPrepayment(user, amount, month) {
 
 describe("the rows of the form", () => {
   it("lists rows in month order, with number and date", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
 
     await addPrepayment(user, "1000", "24");
     await addPrepayment(user, "2000", "3");
@@ -48,7 +42,7 @@ describe("the rows of the form", () => {
   });
 
   it("updates a row", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await addPrepayment(user, "1000", "24");
     await pressButton(user, /^₹1,000/);
     await selectOption(user, "Yearly");
@@ -59,7 +53,7 @@ describe("the rows of the form", () => {
   });
 
   it("marks a row that a shorter tenure makes impossible, and disables Calculate", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await addPrepayment(user, "1000", "24");
 
     await replaceText(user, "Tenure", "12");
@@ -69,7 +63,7 @@ describe("the rows of the form", () => {
   });
 
   it("removes a row together with its error", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await addPrepayment(user, "1000", "300");
     await addPrepayment(user, "2000", "3");
     await pressButton(user, /^₹1,000/);
@@ -89,7 +83,7 @@ describe("the rows of the form", () => {
     expect(screen.queryByLabelText("New rate")).not.toBeOnTheScreen();
   });
 
-  it("unfolds a long list by 40 rows", async () => {
+  it("expands a long list by 40 rows", async () => {
     const user = await renderLoanAtRowLimit();
 
     await pressButton(user, "Show more of 500 prepayments");
@@ -100,7 +94,7 @@ describe("the rows of the form", () => {
 
 describe("the row sheet", () => {
   it("reports an impossible row as it is entered", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await pressButton(user, "Add prepayment");
 
     await replaceText(user, "Prepayment amount", "60 lakh");
@@ -109,7 +103,7 @@ describe("the row sheet", () => {
   });
 
   it("sets the month number from a selected date", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await pressButton(user, "Add prepayment");
     await pressButton(user, "Paid in, Jan 2027");
 
@@ -121,7 +115,7 @@ describe("the row sheet", () => {
 
 describe("leaving a new loan", () => {
   it("asks once the loan has a row", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await addPrepayment(user, "1000", "24");
 
     await pressButton(user, "Back");
@@ -130,7 +124,7 @@ describe("leaving a new loan", () => {
   });
 
   it("does not ask without rows", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await replaceText(user, "Tenure", "120");
 
     await pressButton(user, "Back");
@@ -141,7 +135,7 @@ describe("leaving a new loan", () => {
 
 describe("the result", () => {
   it("shows the revised end date beside the original", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await addPrepayment(user, "5 lakh", "24");
 
     await pressButton(user, "Calculate");
@@ -150,7 +144,7 @@ describe("the result", () => {
   });
 
   it("opens a year to its months", async () => {
-    const user = await renderNewLoan();
+    const user = await renderCalculator("Home loan");
     await pressButton(user, "Calculate");
 
     await pressButton(user, /^2026-27/);
@@ -158,7 +152,7 @@ describe("the result", () => {
     expect(screen.getByText("₹49,92,026")).toBeOnTheScreen();
   });
 
-  it("folds a long list of EMI changes", async () => {
+  it("collapses a long list of EMI changes", async () => {
     const user = await renderLoanAtRowLimit();
 
     await pressButton(user, "Calculate");
@@ -168,7 +162,7 @@ describe("the result", () => {
 
   it("shares the schedule through its last month as CSV", async () => {
     const services = createFakeServices();
-    const user = await renderNewLoan(services);
+    const user = await renderCalculator("Home loan", services);
     await pressButton(user, "Calculate");
     await pressButton(user, "Share");
 
@@ -179,7 +173,7 @@ describe("the result", () => {
 
   it("shares a summary with the prepayment and its savings", async () => {
     const services = createFakeServices();
-    const user = await renderNewLoan(services);
+    const user = await renderCalculator("Home loan", services);
     await addPrepayment(user, "5 lakh", "24");
     await pressButton(user, "Calculate");
     await pressButton(user, "Share");

@@ -1,15 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderApp, restartApp } from "@test/render-app";
-import { storeNsc, storeSpouse, switchProfile } from "@test/storage/saved-accounts";
+import { openProfiles, storeNsc, storeSpouse, switchProfile } from "@test/storage/saved-accounts";
 import { listStoredAccountNames } from "@test/storage/storage-faults";
 import { storeProfile } from "@test/stored-data";
 import { pressButton, replaceText, selectOption } from "@test/user-actions";
-
-async function openProfiles(user) {
-  await pressButton(user, /^Switch profile/);
-  await pressButton(user, "Manage");
-}
 
 async function renderProfiles() {
   const user = await renderApp();

@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from "react-hook-form";
 
 import { Notice, type Action } from "@/shared/components/notice";
 import { formatDate } from "@/shared/format/dates";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { passbookFormSchema } from "../passbook-form";
 
@@ -17,7 +18,7 @@ export function EarlyBalanceNotice({
 }: EarlyBalanceNoticeProps): ReactElement | null {
   const { setValue } = useFormContext();
   const startDate = useWatch({ name: "startDate" });
-  const balance = passbookFormSchema.safeParse(useWatch({ name: "passbookBalance" })).data;
+  const balance = useParsedField("passbookBalance", passbookFormSchema);
   if (!balance || balance.date >= startDate) {
     return null;
   }

@@ -10,11 +10,11 @@ import type { ChartSeries } from "@/shared/charts/chart-series";
 import { YearByYearCard } from "@/shared/charts/year-by-year-card";
 import { formatRupees } from "@/shared/format/numbers";
 
-import type { GrowthTerms } from "./growth-terms";
+import type { GrowthLabels } from "./growth-labels";
 
 interface GrowthCardProps {
   readonly ledger: Ledger;
-  readonly terms: GrowthTerms;
+  readonly labels: GrowthLabels;
   /** For schemes that credit interest each 31 March. Otherwise years count from the start. */
   readonly isByFinancialYear?: boolean;
 }
@@ -29,19 +29,19 @@ function splitBalances(years: readonly LedgerYear[], openingBalance: number): nu
 }
 
 /** The chart and table of a scheme that keeps its earnings until the end. */
-export function GrowthCard({ ledger, terms, isByFinancialYear }: GrowthCardProps): ReactElement {
+export function GrowthCard({ ledger, labels, isByFinancialYear }: GrowthCardProps): ReactElement {
   const years = isByFinancialYear ? groupByFinancialYear(ledger) : groupByTermYear(ledger);
   const barValues = splitBalances(years, ledger.openingBalance);
   const series: ChartSeries[] = [
-    { label: terms.paidIn, color: "chartPrincipal" },
-    { label: terms.earned, color: "chartGain" },
+    { label: labels.paidIn, color: "chartPrincipal" },
+    { label: labels.earned, color: "chartGain" },
   ];
   return (
     <YearByYearCard
       yearTitle={isByFinancialYear ? "FY" : "Year"}
       series={series}
-      summary={`${terms.balance} by year, reaching ${formatRupees(years[years.length - 1].closingBalance)}`}
-      amountTitles={[terms.paidIn, terms.earned, terms.balance]}
+      summary={`${labels.balance} by year, reaching ${formatRupees(years[years.length - 1].closingBalance)}`}
+      amountTitles={[labels.paidIn, labels.earned, labels.balance]}
       years={years.map((year, index) => ({
         label: year.label,
         barValues: barValues[index],

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 
 import { useToday } from "@/core/services/use-today";
 import { formatDate } from "@/shared/format/dates";
@@ -7,6 +6,7 @@ import { formatRupees } from "@/shared/format/numbers";
 import { DateField } from "@/shared/forms/date-field";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { passbookFormSchema } from "../passbook-form";
 
@@ -15,7 +15,7 @@ const FIELD_NAMES = ["passbookBalance"];
 /** "Balance as of", for a form whose `passbookBalance` uses `passbookFormSchema`. */
 export function PassbookSection(): ReactElement {
   const today = useToday();
-  const balance = passbookFormSchema.safeParse(useWatch({ name: "passbookBalance" })).data;
+  const balance = useParsedField("passbookBalance", passbookFormSchema);
   return (
     <FoldedSection
       title="Already running?"

@@ -5,28 +5,28 @@ import { DonutChart } from "@/shared/charts/donut-chart";
 import { Card } from "@/shared/components/card";
 import { formatShare } from "@/shared/format/numbers";
 
-import type { GrowthTerms } from "./growth-terms";
+import type { GrowthLabels } from "./growth-labels";
 
 interface SplitCardProps {
   readonly result: SchemeResult;
-  readonly terms: GrowthTerms;
+  readonly labels: GrowthLabels;
 }
 
 /** What was paid in against what it earned. */
 export function SplitCard({
   result: { totalPaidIn, totalInterest },
-  terms,
+  labels,
 }: SplitCardProps): ReactElement {
   return (
     <Card>
       <DonutChart
         center={{
           value: formatShare(totalInterest, totalPaidIn + totalInterest),
-          label: terms.earned.toLowerCase(),
+          label: labels.earned.toLowerCase(),
         }}
         slices={[
-          { label: terms.paidIn, amount: totalPaidIn, color: "chartPrincipal" },
-          { label: terms.earned, amount: totalInterest, color: "chartGain" },
+          { label: labels.paidIn, amount: totalPaidIn, color: "chartPrincipal" },
+          { label: labels.earned, amount: totalInterest, color: "chartGain" },
         ]}
       />
     </Card>

@@ -1,3 +1,5 @@
+import { buildDefaultInput, reparseInput, TODAY } from "@test/schemes/form-helpers";
+
 import { fdDefinition } from "./fd/fd";
 import { kvpDefinition } from "./kvp";
 import { misDefinition } from "./mis";
@@ -8,7 +10,6 @@ import { ppfDefinition } from "./scheduled/ppf";
 import { ssyDefinition } from "./scheduled/ssy";
 import { scssDefinition } from "./scss";
 
-const TODAY = "2027-01-09";
 const DEFINITIONS = {
   SAVINGS: savingsDefinition,
   FD: fdDefinition,
@@ -24,14 +25,9 @@ const POST_OFFICE = { provider: "POST_OFFICE" };
 const MONTHLY = { frequency: "MONTHLY" };
 const PASSBOOK_BALANCE = { amount: 250_000.5, date: "2026-12-09" };
 
-function buildInput(type, overrides) {
-  return { ...DEFINITIONS[type].getDefaults({ today: TODAY, getRate: () => 7.5 }), ...overrides };
-}
-
 /** Parses the default form values with `overrides` applied. */
 function parseValues(type, overrides) {
-  const { formSchema, formatValues } = DEFINITIONS[type];
-  return formSchema.safeParse({ ...formatValues(buildInput(type), TODAY), ...overrides });
+  return reparseInput(DEFINITIONS[type], buildDefaultInput(DEFINITIONS[type]), overrides);
 }
 
 /** The first message of `fieldName`, which is the one that the form shows. */
@@ -57,10 +53,9 @@ describe("round trip", () => {
     ["SCSS", { tenureYears: 11 }],
     ["MIS", { holding: "JOINT", principal: 1_500_000 }],
   ])("restores %s with %j", (type, overrides) => {
-    const { formSchema, formatValues } = DEFINITIONS[type];
-    const input = buildInput(type, overrides);
+    const input = { ...buildDefaultInput(DEFINITIONS[type]), ...overrides };
 
-    expect(formSchema.parse(formatValues(input, TODAY))).toEqual(input);
+    expect(reparseInput(DEFINITIONS[type], input).data).toEqual(input);
   });
 });
 

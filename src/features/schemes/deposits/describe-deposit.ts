@@ -8,7 +8,7 @@ import { formatDate } from "@/shared/format/dates";
 import type { Figure } from "@/shared/format/figure";
 import { formatPercent, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
-import { DEPOSIT_TERMS } from "../components/growth-terms";
+import { DEPOSIT_GROWTH_LABELS } from "../components/growth-labels";
 import type { SchemeDescription } from "../scheme-definition";
 
 export const PROVIDER_LABELS: Record<Provider, string> = {
@@ -52,7 +52,7 @@ export function describeDeposit(
     headlineLabel,
     end: { label: endLabel, value: formatDate(result.endDate) },
     stats: [
-      { label: DEPOSIT_TERMS.paidIn, value: formatRupees(result.totalPaidIn) },
+      { label: DEPOSIT_GROWTH_LABELS.paidIn, value: formatRupees(result.totalPaidIn) },
       { label: "Total interest", value: formatRupees(result.totalInterest) },
       { label: "Term", value: term },
     ],

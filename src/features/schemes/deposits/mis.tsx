@@ -3,17 +3,13 @@ import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
-import {
-  calculateMis,
-  misInputSchema,
-  type MisInput,
-  type MisResult,
-} from "@/domain/schemes/deposits/mis";
+import { calculateMis, type MisInput, type MisResult } from "@/domain/schemes/deposits/mis";
 import { Card } from "@/shared/components/card";
 import { Notice } from "@/shared/components/notice";
 import { Strong } from "@/shared/components/text";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { DateField } from "@/shared/forms/date-field";
 
 import type { SchemeDefinition, SchemeResultProps } from "../scheme-definition";
@@ -32,10 +28,7 @@ type Holding = MisInput["holding"];
 const RULES = DEPOSIT_RULES.mis;
 const TERM = formatCount(RULES.tenureYears, "year");
 const HOLDING_LABELS: Record<Holding, string> = { SINGLE: "Single", JOINT: "Joint" };
-const HOLDING_OPTIONS = misInputSchema.shape.holding.options.map((value) => ({
-  value,
-  label: HOLDING_LABELS[value],
-}));
+const HOLDING_OPTIONS = buildChoiceOptions(HOLDING_LABELS);
 const PRINCIPAL_SLIDERS = {
   SINGLE: { min: 10_000, max: RULES.maxDeposit.SINGLE, step: 10_000 },
   JOINT: { min: 10_000, max: RULES.maxDeposit.JOINT, step: 10_000 },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
-import { getNearestTaxRules, type ElssInput, type ElssResult } from "@/domain/schemes/funds/elss";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
+import type { ElssInput, ElssResult } from "@/domain/schemes/funds/elss";
 import { FUND_RULES } from "@/domain/schemes/funds/fund-input";
 import { Card } from "@/shared/components/card";
 import { Notice } from "@/shared/components/notice";
@@ -11,13 +12,13 @@ import { formatDate } from "@/shared/format/dates";
 import { formatPercent, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import { GrowthCard } from "../components/growth-card";
-import { FUND_TERMS } from "../components/growth-terms";
+import { FUND_GROWTH_LABELS } from "../components/growth-labels";
 import { OpeningBalanceNotice } from "../components/opening-balance-notice";
+import { ReturnNotice } from "../components/return-notice";
 import { SplitCard } from "../components/split-card";
 import { TaxNote } from "../components/tax-note";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 import { describeFund } from "./describe-fund";
-import { ReturnNotice } from "./fund-notices";
 
 type ElssResultProps = SchemeResultProps<ElssInput, ElssResult>;
 
@@ -89,8 +90,8 @@ export function ElssResultSections({ input, result }: ElssResultProps): ReactEle
       <TaxSavedNotice input={input} result={result} />
       <LockInNotice input={input} result={result} />
       <OpeningBalanceNotice balance={input.passbookBalance} />
-      <SplitCard result={result} terms={FUND_TERMS} />
-      <GrowthCard ledger={result.ledger} terms={FUND_TERMS} />
+      <SplitCard result={result} labels={FUND_GROWTH_LABELS} />
+      <GrowthCard ledger={result.ledger} labels={FUND_GROWTH_LABELS} />
       <GainsTaxCard result={result} />
       <ReturnNotice
         annualRate={input.annualRate}

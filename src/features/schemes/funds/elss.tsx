@@ -2,13 +2,8 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import { getTaxRules, TAX_YEARS } from "@/domain/income-tax/tax-rules";
-import {
-  calculateElss,
-  getNearestTaxRules,
-  type ElssInput,
-  type ElssResult,
-} from "@/domain/schemes/funds/elss";
+import { getNearestTaxRules, getTaxRules, TAX_YEARS } from "@/domain/income-tax/tax-rules";
+import { calculateElss, type ElssInput, type ElssResult } from "@/domain/schemes/funds/elss";
 import { FUND_RULES } from "@/domain/schemes/funds/fund-input";
 import { Card } from "@/shared/components/card";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
@@ -16,11 +11,13 @@ import { ChoiceField } from "@/shared/forms/choice-field";
 import { amountOrZeroSchema, createIntegerSchema } from "@/shared/forms/field-schemas";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import type { DefaultsContext, SchemeDefinition } from "../scheme-definition";
 import { describeElss, describeSlab, ElssResultSections } from "./elss-result";
-import { OptionalSections, TermFields } from "./fund-fields";
+import { TermFields } from "./fund-fields";
 import { checkPassbookWithinTerm, formatFundValues, fundFormSchema } from "./fund-form";
 
 const { minAmount, lockInYears } = FUND_RULES.elss;
@@ -63,7 +60,7 @@ const elssFormSchema = z
 
 function TaxSavingSection(): ReactElement {
   const slab = describeSlab(useWatch({ name: "slabRate" }));
-  const other80C = amountOrZeroSchema.safeParse(useWatch({ name: "other80C" })).data;
+  const other80C = useParsedField("other80C", amountOrZeroSchema);
   return (
     <FoldedSection
       title="Tax saving"
@@ -110,7 +107,7 @@ function ElssFormFields(): ReactElement {
   );
 }
 
-/** With `yearlyAmount`, one investment today fills that room under 80C. */
+/** With `yearlyAmount`, one investment today uses the rest of the 80C cap. */
 function getElssDefaults({ today, getRate, yearlyAmount }: DefaultsContext): ElssInput {
   const defaults: ElssInput = {
     frequency: "MONTHLY",

@@ -1,8 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { RateKey } from "@/domain/rates/scheme-rate";
-import { ListCard } from "@/shared/components/card";
 import { formatPercent } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { DateField } from "@/shared/forms/date-field";
@@ -10,13 +9,9 @@ import { rateOrZeroSchema } from "@/shared/forms/field-schemas";
 import type { SliderRange } from "@/shared/forms/field-slider";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { stepUpSchema } from "./fund-form";
-import {
-  EarlyBalanceNotice,
-  type EarlyBalanceNoticeProps,
-} from "../components/early-balance-notice";
-import { PassbookSection } from "../components/passbook-section";
 import { PresetRateField } from "../components/preset-rate-field";
 
 export const RETURN_SLIDER = { min: 1, max: 20, step: 0.5 };
@@ -66,7 +61,7 @@ export function TermFields({ rateKey, yearsSlider = YEARS_SLIDER }: TermFieldsPr
 
 /** `amountNoun` names what rises: "investment". */
 export function StepUpSection({ amountNoun }: { readonly amountNoun: string }): ReactElement {
-  const percent = stepUpSchema.safeParse(useWatch({ name: "stepUpPercent" })).data;
+  const percent = useParsedField("stepUpPercent", stepUpSchema);
   return (
     <FoldedSection
       title="Step-up"
@@ -88,7 +83,7 @@ export function StepUpSection({ amountNoun }: { readonly amountNoun: string }): 
 }
 
 export function InflationSection(): ReactElement {
-  const rate = rateOrZeroSchema.safeParse(useWatch({ name: "inflationRate" })).data;
+  const rate = useParsedField("inflationRate", rateOrZeroSchema);
   return (
     <FoldedSection
       title="Today’s money"
@@ -99,21 +94,5 @@ export function InflationSection(): ReactElement {
     >
       <PresetRateField rateKey="INFLATION" name="inflationRate" label="Inflation" />
     </FoldedSection>
-  );
-}
-
-/** A form's own folded sections, followed by its passbook balance. */
-export function OptionalSections({
-  needsActualStartDate,
-  children,
-}: EarlyBalanceNoticeProps & { readonly children: ReactNode }): ReactElement {
-  return (
-    <>
-      <ListCard>
-        {children}
-        <PassbookSection />
-      </ListCard>
-      <EarlyBalanceNotice needsActualStartDate={needsActualStartDate} />
-    </>
   );
 }

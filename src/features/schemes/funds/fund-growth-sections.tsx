@@ -5,7 +5,7 @@ import type { SipInput } from "@/domain/schemes/funds/sip";
 import type { SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { GrowthCard } from "../components/growth-card";
-import { FUND_TERMS } from "../components/growth-terms";
+import { FUND_GROWTH_LABELS } from "../components/growth-labels";
 import { OpeningBalanceNotice } from "../components/opening-balance-notice";
 import { SplitCard } from "../components/split-card";
 import type { SchemeResultProps } from "../scheme-definition";
@@ -19,8 +19,8 @@ export function FundGrowthSections({
   return (
     <>
       <OpeningBalanceNotice balance={input.passbookBalance} />
-      <SplitCard result={result} terms={FUND_TERMS} />
-      <GrowthCard ledger={result.ledger} terms={FUND_TERMS} />
+      <SplitCard result={result} labels={FUND_GROWTH_LABELS} />
+      <GrowthCard ledger={result.ledger} labels={FUND_GROWTH_LABELS} />
       <PresentValueNotice result={result} inflationRate={input.inflationRate} />
       <EquityTaxNote intro="Gains are taxed when you sell." />
     </>

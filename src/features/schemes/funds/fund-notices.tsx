@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useToday } from "@/core/services/use-today";
-import { getNearestTaxRules } from "@/domain/schemes/funds/elss";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
 import { calculatePresentValue } from "@/domain/schemes/funds/inflation";
 import type { SchemeResult } from "@/domain/schemes/scheme-result";
 import { Notice } from "@/shared/components/notice";
@@ -10,28 +10,6 @@ import { formatMonth } from "@/shared/format/dates";
 import { formatPercent, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import { TaxNote } from "../components/tax-note";
-
-interface ReturnNoticeProps {
-  readonly annualRate: number;
-  readonly compounding: "MONTHLY" | "YEARLY";
-  readonly productName?: string;
-}
-
-/** States that the return is an assumption, and how it compounds. */
-export function ReturnNotice({
-  annualRate,
-  compounding,
-  productName = "Mutual fund",
-}: ReturnNoticeProps): ReactElement {
-  return (
-    <Notice>
-      {productName} returns vary. {formatPercent(annualRate)} is your assumption, not a promise.{" "}
-      {compounding === "MONTHLY"
-        ? "Each month earns 1/12 of this yearly rate."
-        : "It compounds once a year."}
-    </Notice>
-  );
-}
 
 interface PresentValueNoticeProps {
   readonly result: SchemeResult;

@@ -6,10 +6,10 @@ import { Strong } from "@/shared/components/text";
 import { formatMonth } from "@/shared/format/dates";
 import { formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
+import { ReturnNotice } from "../components/return-notice";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 import { describeFund, describeGoal } from "./describe-fund";
 import { FundGrowthSections } from "./fund-growth-sections";
-import { ReturnNotice } from "./fund-notices";
 
 export function LumpsumResultSections({
   input,

@@ -7,8 +7,9 @@ import { Card, ListCard } from "@/shared/components/card";
 import { rateOrZeroSchema } from "@/shared/forms/field-schemas";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import type { SchemeDefinition } from "../scheme-definition";
-import { InflationSection, InvestmentFields, OptionalSections, TermFields } from "./fund-fields";
+import { InflationSection, InvestmentFields, TermFields } from "./fund-fields";
 import {
   checkPassbookWithinTerm,
   formatFundValues,

@@ -7,10 +7,10 @@ import { Strong } from "@/shared/components/text";
 import { formatMonth } from "@/shared/format/dates";
 import { formatPercent, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
+import { ReturnNotice } from "../components/return-notice";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 import { describeFund, describeGoal, listStepUpInputs } from "./describe-fund";
 import { FundGrowthSections } from "./fund-growth-sections";
-import { ReturnNotice } from "./fund-notices";
 
 type SipResultProps = SchemeResultProps<SipInput, SipResult>;
 

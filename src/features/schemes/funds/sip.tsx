@@ -6,14 +6,9 @@ import { Card } from "@/shared/components/card";
 import { rateOrZeroSchema } from "@/shared/forms/field-schemas";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import type { SchemeDefinition } from "../scheme-definition";
-import {
-  InflationSection,
-  InvestmentFields,
-  OptionalSections,
-  StepUpSection,
-  TermFields,
-} from "./fund-fields";
+import { InflationSection, InvestmentFields, StepUpSection, TermFields } from "./fund-fields";
 import {
   checkPassbookWithinTerm,
   formatFundValues,

@@ -10,9 +10,10 @@ import { formatMonth } from "@/shared/format/dates";
 import { formatCount, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
 import { OpeningBalanceNotice } from "../components/opening-balance-notice";
+import { ReturnNotice } from "../components/return-notice";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 import { describeFund, listStepUpInputs } from "./describe-fund";
-import { EquityTaxNote, ReturnNotice } from "./fund-notices";
+import { EquityTaxNote } from "./fund-notices";
 
 const SERIES: readonly ChartSeries[] = [
   { label: "Balance", color: "chartPrincipal" },

@@ -7,8 +7,9 @@ import { formatAmountText } from "@/shared/format/numbers";
 import { NumberField } from "@/shared/forms/number-field";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import type { SchemeDefinition } from "../scheme-definition";
-import { OptionalSections, StepUpSection, TermFields } from "./fund-fields";
+import { StepUpSection, TermFields } from "./fund-fields";
 import {
   checkPassbookWithinTerm,
   formatFundValues,

@@ -17,13 +17,17 @@ import {
 } from "@/shared/format/numbers";
 
 import { GrowthCard } from "../components/growth-card";
-import type { GrowthTerms } from "../components/growth-terms";
+import type { GrowthLabels } from "../components/growth-labels";
 import { OpeningBalanceNotice } from "../components/opening-balance-notice";
 import { TaxNote } from "../components/tax-note";
 import { listOpeningInputs } from "../funds/describe-fund";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 
-const EPF_TERMS: GrowthTerms = { paidIn: "Paid in", earned: "Interest", balance: "Balance" };
+const EPF_GROWTH_LABELS: GrowthLabels = {
+  paidIn: "Paid in",
+  earned: "Interest",
+  balance: "Balance",
+};
 
 /** "12% of basic + DA, and 5% voluntary" */
 export function describeEmployeeShare({
@@ -94,7 +98,7 @@ export function EpfResultSections({
       <OpeningBalanceNotice balance={input.passbookBalance} />
       <SourcesCard result={result} />
       <MonthlySplitCard split={result.monthlySplit} />
-      <GrowthCard ledger={result.ledger} terms={EPF_TERMS} isByFinancialYear />
+      <GrowthCard ledger={result.ledger} labels={EPF_GROWTH_LABELS} isByFinancialYear />
       <TaxNote>
         Your share counts under 80C in the old regime. The balance is tax-free after{" "}
         {minServiceYears} years of service, except interest on what you pay above{" "}

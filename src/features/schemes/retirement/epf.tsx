@@ -17,8 +17,8 @@ import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import { PresetRateField } from "../components/preset-rate-field";
-import { OptionalSections } from "../funds/fund-fields";
 import { formatPassbookValues, passbookFormSchema } from "../passbook-form";
 import type { SchemeDefinition } from "../scheme-definition";
 import { AgeField } from "./age-field";

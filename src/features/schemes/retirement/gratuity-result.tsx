@@ -14,7 +14,7 @@ import { Notice } from "@/shared/components/notice";
 import { Divider } from "@/shared/components/stack";
 import { Strong } from "@/shared/components/text";
 import { ValueRow } from "@/shared/components/value-row";
-import { formatDate } from "@/shared/format/dates";
+import { formatDate, formatPeriod } from "@/shared/format/dates";
 import {
   formatCount,
   formatPercent,
@@ -35,16 +35,8 @@ const SERIES: readonly ChartSeries[] = [
   { label: "Payable", color: "chartGain" },
 ];
 
-/** "4 years 7 months 1 day", without the parts that are 0. */
-function formatService({ years, months, days }: GratuityResult["service"]): string {
-  return Object.entries({ year: years, month: months, day: days })
-    .filter(([, count]) => count > 0)
-    .map(([unit, count]) => formatCount(count, unit))
-    .join(" ");
-}
-
 export function EligibilityNotice({ result }: { readonly result: GratuityResult }): ReactElement {
-  const service = formatService(result.service);
+  const service = formatPeriod(result.service);
   return result.isEligible ? (
     <Notice tone="success" icon="check-circle-outline">
       You qualify. Your service of {service} counts as{" "}
@@ -132,7 +124,7 @@ export function describeGratuity(input: GratuityInput, result: GratuityResult): 
       ? { label: "Due", value: formatDate(result.endDate) }
       : { label: "Eligible from", value: formatDate(result.eligibilityDate) },
     stats: [
-      { label: "Service", value: formatService(result.service) },
+      { label: "Service", value: formatPeriod(result.service) },
       { label: "Wage counted", value: formatRupees(result.countedWage) },
     ],
     inputs: [

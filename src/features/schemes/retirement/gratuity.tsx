@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { addDays, addYears, isoDateSchema } from "@/domain/calendar/dates";
@@ -21,6 +20,7 @@ import { nullableAmountSchema } from "@/shared/forms/field-schemas";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
 import type { SchemeDefinition } from "../scheme-definition";
@@ -58,7 +58,7 @@ const gratuityFormSchema = z
   );
 
 function AllowancesSection(): ReactElement {
-  const totalPay = nullableAmountSchema.safeParse(useWatch({ name: "totalMonthlyPay" })).data;
+  const totalPay = useParsedField("totalMonthlyPay", nullableAmountSchema);
   return (
     <FoldedSection
       title="Large allowances?"

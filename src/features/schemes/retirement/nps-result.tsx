@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { getNearestTaxRules } from "@/domain/schemes/funds/elss";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
 import { NPS_RULES, type NpsInput, type NpsResult } from "@/domain/schemes/retirement/nps";
 import { DonutChart } from "@/shared/charts/donut-chart";
 import { Card } from "@/shared/components/card";
@@ -17,11 +17,11 @@ import {
 } from "@/shared/format/numbers";
 
 import { GrowthCard } from "../components/growth-card";
-import { FUND_TERMS } from "../components/growth-terms";
+import { FUND_GROWTH_LABELS } from "../components/growth-labels";
 import { OpeningBalanceNotice } from "../components/opening-balance-notice";
+import { ReturnNotice } from "../components/return-notice";
 import { TaxNote } from "../components/tax-note";
 import { listOpeningInputs, listStepUpInputs } from "../funds/describe-fund";
-import { ReturnNotice } from "../funds/fund-notices";
 import type { SchemeDescription, SchemeResultProps } from "../scheme-definition";
 
 type NpsResultProps = SchemeResultProps<NpsInput, NpsResult>;
@@ -84,7 +84,7 @@ export function NpsResultSections({ input, result }: NpsResultProps): ReactEleme
       )}
       <OpeningBalanceNotice balance={input.passbookBalance} />
       <ExitCard input={input} result={result} />
-      <GrowthCard ledger={result.ledger} terms={FUND_TERMS} />
+      <GrowthCard ledger={result.ledger} labels={FUND_GROWTH_LABELS} />
       <ReturnNotice annualRate={input.annualRate} compounding="MONTHLY" productName="NPS" />
       <TaxNote>
         In the old regime, contributions get {formatRupees(nps80CCD1B)} a year under 80CCD(1B) on

@@ -16,6 +16,7 @@ import { Notice } from "@/shared/components/notice";
 import { Strong } from "@/shared/components/text";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { DateField } from "@/shared/forms/date-field";
 import {
   amountOrZeroSchema,
@@ -28,8 +29,9 @@ import { NumberField } from "@/shared/forms/number-field";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
 import { checkResultLimit } from "../check-result-limit";
+import { OptionalSections } from "../components/optional-sections";
 import { PresetRateField } from "../components/preset-rate-field";
-import { OptionalSections, RETURN_SLIDER, StepUpSection } from "../funds/fund-fields";
+import { RETURN_SLIDER, StepUpSection } from "../funds/fund-fields";
 import { stepUpSchema } from "../funds/fund-form";
 import { formatPassbookValues, passbookFormSchema } from "../passbook-form";
 import type { SchemeDefinition } from "../scheme-definition";
@@ -40,7 +42,7 @@ import { checkAgeTerm, createJoiningAgeSchema } from "./retirement-form";
 const { age: ageRange, maxExitAge, minYearlyContribution } = NPS_RULES;
 
 const CONTRIBUTION_SLIDER = { min: 500, max: 50_000, step: 500 };
-const SECTOR_OPTIONS = Object.entries(SECTOR_LABELS).map(([value, label]) => ({ value, label }));
+const SECTOR_OPTIONS = buildChoiceOptions(SECTOR_LABELS);
 const PENSION_FIELD_NAMES = ["sector", "annuityPercent", "annuityRate"];
 
 const npsFormSchema = z
@@ -93,12 +95,12 @@ function PensionSection(): ReactElement {
   );
 }
 
-function TaxRoomNotice({ room }: { readonly room: number }): ReactElement {
-  const contribution = solveContributionByYearEnd(room, useToday());
+function UnusedDeductionNotice({ unusedAmount }: { readonly unusedAmount: number }): ReactElement {
+  const contribution = solveContributionByYearEnd(unusedAmount, useToday());
   return (
     <Notice tone="success" icon="trending-down">
       <Strong>{formatRupees(contribution)} a month</Strong> from today fills your{" "}
-      {formatRupees(room)} of tax room by 31 March.
+      {formatRupees(unusedAmount)} of tax room by 31 March.
     </Notice>
   );
 }
@@ -106,7 +108,7 @@ function TaxRoomNotice({ room }: { readonly room: number }): ReactElement {
 function NpsFormFields({ yearlyAmount }: { readonly yearlyAmount?: number }): ReactElement {
   return (
     <>
-      {yearlyAmount !== undefined && <TaxRoomNotice room={yearlyAmount} />}
+      {yearlyAmount !== undefined && <UnusedDeductionNotice unusedAmount={yearlyAmount} />}
       <Card>
         <NumberField
           name="monthlyContribution"

@@ -19,7 +19,7 @@ export function MoreScreen(): ReactElement {
   const navigation = useStackNavigation();
   const profileCount = useProfileStore(({ profiles }) => profiles.length);
   const activeProfile = useActiveProfile();
-  const getPreset = usePresetRates();
+  const getPresetRate = usePresetRates();
   const appearance = useSettingsStore((settings) => settings.appearance);
   return (
     <TabScreen title="More">
@@ -33,7 +33,7 @@ export function MoreScreen(): ReactElement {
         />
         <ListRow
           title="Scheme rates"
-          subtitle={summarizeRates(getPreset)}
+          subtitle={summarizeRates(getPresetRate)}
           leading={<IconTile icon="percent-outline" tone="success" />}
           onPress={() => navigation.navigate("SchemeRates")}
         />

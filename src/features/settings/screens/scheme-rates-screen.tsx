@@ -7,8 +7,9 @@ import { Notice } from "@/shared/components/notice";
 import { Screen } from "@/shared/components/screen";
 import { SectionLabel } from "@/shared/components/section-label";
 
+import { RateEditSheet } from "../components/rate-edit-sheet";
+import { RateResetAllSheet } from "../components/rate-reset-all-sheet";
 import { RateRow } from "../components/rate-row";
-import { RateEditSheet, RateResetAllSheet } from "../components/rate-sheets";
 import { RATE_CATALOGUE, RATE_GROUPS } from "../rate-catalogue";
 
 export function SchemeRatesScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { useStackNavigation } from "@/core/navigation/routes";
 import { useToday } from "@/core/services/use-today";
 import type { CalculatorType } from "@/domain/calculator-type";
 import { countDaysBetween, type IsoDate } from "@/domain/calendar/dates";
-import type { DeductionRoom } from "@/domain/income-tax/invest-more";
+import type { DeductionUsage } from "@/domain/income-tax/invest-more";
 import type { TaxRules } from "@/domain/income-tax/tax-rule-types";
 import { getTaxRules } from "@/domain/income-tax/tax-rules";
 import { Badge } from "@/shared/components/badge";
@@ -17,13 +17,13 @@ import { ValueRow } from "@/shared/components/value-row";
 import { formatDayAndMonth } from "@/shared/format/dates";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 
-import { InvestMoreVerdict } from "./invest-more-verdict";
+import { InvestMoreNotice } from "./invest-more-notice";
 import type { TaxResultProps } from "./tax-result-props";
 import { DEDUCTION_LABELS } from "../../wording/labels";
 import { Footnote } from "../footnote";
 
-const ROOM_DETAILS: Record<
-  DeductionRoom["key"],
+const SECTION_DETAILS: Record<
+  DeductionUsage["key"],
   { readonly label: string; readonly calculatorTypes: readonly CalculatorType[] }
 > = {
   c80C: { label: "PPF, ELSS, EPF", calculatorTypes: ["PPF", "ELSS"] },
@@ -32,47 +32,47 @@ const ROOM_DETAILS: Record<
   nps80CCD1B: { label: "NPS", calculatorTypes: ["NPS"] },
 };
 
-function CalculatorLinks({ section }: { readonly section: DeductionRoom }): ReactElement {
+function CalculatorLinks({ section }: { readonly section: DeductionUsage }): ReactElement {
   const navigation = useStackNavigation();
   return (
     <Row columnGap="$4" rowGap="$2" flexWrap="wrap" flexShrink={1}>
-      {ROOM_DETAILS[section.key].calculatorTypes.map((type) => (
+      {SECTION_DETAILS[section.key].calculatorTypes.map((type) => (
         <LinkButton
           key={type}
           label={`Try ${type}`}
           trailingIcon="chevron-right"
           isSmall
-          onPress={() => navigation.push("CalculatorForm", { type, yearlyAmount: section.room })}
+          onPress={() => navigation.push("CalculatorForm", { type, yearlyAmount: section.unused })}
         />
       ))}
     </Row>
   );
 }
 
-interface RoomRowProps {
-  readonly section: DeductionRoom;
+interface DeductionUsageRowProps {
+  readonly section: DeductionUsage;
   readonly rules: TaxRules;
   readonly canInvest: boolean;
 }
 
-function RoomRow({ section, rules, canInvest }: RoomRowProps): ReactElement {
-  const { key, cap, used, room } = section;
+function DeductionUsageRow({ section, rules, canInvest }: DeductionUsageRowProps): ReactElement {
+  const { key, cap, used, unused } = section;
   const { name, newName } = rules.sections[key];
-  const { label } = ROOM_DETAILS[key];
+  const { label } = SECTION_DETAILS[key];
   return (
     <Column gap="$1">
       <SpreadRow>
         <Text variant="small" color="$textMuted" flexShrink={1}>
           <Strong color="$text">{name}</Strong> {label}
         </Text>
-        <Text variant="small" weight="semibold" color={room > 0 ? "$text" : "$success"}>
-          {room > 0 ? `${formatRupees(room)} left` : "Full"}
+        <Text variant="small" weight="semibold" color={unused > 0 ? "$text" : "$success"}>
+          {unused > 0 ? `${formatRupees(unused)} left` : "Full"}
         </Text>
       </SpreadRow>
       <ProgressBar label={`${name} ${label}: limit used`} fraction={used / cap} />
       <SpreadRow>
         {newName !== null && <Footnote>Now {newName}</Footnote>}
-        {canInvest && room > 0 && <CalculatorLinks section={section} />}
+        {canInvest && unused > 0 && <CalculatorLinks section={section} />}
       </SpreadRow>
     </Column>
   );
@@ -89,9 +89,14 @@ export function InvestMoreCard({ input, plan }: TaxResultProps): ReactElement {
   const rules = getTaxRules(input.fy);
   return (
     <Card title="Invest more" trailing={!hasYearEnded && <LastDateBadge lastDate={lastDate} />}>
-      <InvestMoreVerdict plan={plan} />
+      <InvestMoreNotice plan={plan} />
       {sections.map((section) => (
-        <RoomRow key={section.key} section={section} rules={rules} canInvest={!hasYearEnded} />
+        <DeductionUsageRow
+          key={section.key}
+          section={section}
+          rules={rules}
+          canInvest={!hasYearEnded}
+        />
       ))}
       <Divider />
       <ValueRow label="Old regime tax saved if filled" value={formatRupees(oldRegimeSaving)} />

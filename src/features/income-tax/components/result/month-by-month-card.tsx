@@ -17,7 +17,7 @@ const SERIES: readonly ChartSeries[] = [
   { label: "Projected", color: "border" },
 ];
 const COLUMNS = ["Month", "Salary to date", "Tax to date"];
-/** The folded table ends at the last entered month. */
+/** The collapsed table ends at the last entered month. */
 const PREVIEW_MONTH_COUNT = 3;
 
 function buildBar({ month, taxToDate, isProjected }: AccrualMonth): Bar {

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from "react";
 
 import type { RateKey } from "@/domain/rates/scheme-rate";
-import { providerSchema } from "@/domain/schemes/deposits/deposit-input";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import type { SliderRange } from "@/shared/forms/field-slider";
 import { NumberField } from "@/shared/forms/number-field";
 
@@ -12,10 +12,7 @@ import { PROVIDER_LABELS } from "../describe-deposit";
 
 const PRINCIPAL_SLIDER = { min: 10_000, max: 1_000_000, step: 10_000 };
 const RATE_SLIDER = { min: 2, max: 12, step: 0.05 };
-const PROVIDER_OPTIONS = providerSchema.options.map((value) => ({
-  value,
-  label: PROVIDER_LABELS[value],
-}));
+const PROVIDER_OPTIONS = buildChoiceOptions(PROVIDER_LABELS);
 
 export function ProviderField(): ReactElement {
   return <ChoiceField name="provider" label="Held at" options={PROVIDER_OPTIONS} isLabelHidden />;

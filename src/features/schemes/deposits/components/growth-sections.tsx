@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { SchemeResult } from "@/domain/schemes/scheme-result";
 
 import { GrowthCard } from "../../components/growth-card";
-import { DEPOSIT_TERMS } from "../../components/growth-terms";
+import { DEPOSIT_GROWTH_LABELS } from "../../components/growth-labels";
 import { SplitCard } from "../../components/split-card";
 
 interface GrowthSectionsProps {
@@ -15,10 +15,10 @@ interface GrowthSectionsProps {
 export function GrowthSections({ result, isByFinancialYear }: GrowthSectionsProps): ReactElement {
   return (
     <>
-      <SplitCard result={result} terms={DEPOSIT_TERMS} />
+      <SplitCard result={result} labels={DEPOSIT_GROWTH_LABELS} />
       <GrowthCard
         ledger={result.ledger}
-        terms={DEPOSIT_TERMS}
+        labels={DEPOSIT_GROWTH_LABELS}
         isByFinancialYear={isByFinancialYear}
       />
     </>

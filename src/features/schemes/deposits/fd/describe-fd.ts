@@ -1,6 +1,6 @@
 import { hasSimpleInterest, type FdInput, type FdResult } from "@/domain/schemes/deposits/fd";
+import { formatPeriod } from "@/shared/format/dates";
 import type { Figure } from "@/shared/format/figure";
-import { formatCount } from "@/shared/format/numbers";
 
 import type { SchemeDescription } from "../../scheme-definition";
 import { describeProvider, describeSingleDeposit } from "../describe-deposit";
@@ -17,14 +17,6 @@ export const COMPOUNDING_LABELS: Record<FdInput["compounding"], string> = {
   yearly: "Year",
 };
 
-/** The term in the units that were entered: "1 year 10 days", "444 days". */
-function formatTerm({ tenureYears, tenureMonths, tenureDays }: FdInput): string {
-  return Object.entries({ year: tenureYears, month: tenureMonths, day: tenureDays })
-    .filter(([, count]) => count > 0)
-    .map(([unit, count]) => formatCount(count, unit))
-    .join(" ");
-}
-
 function describeCompounding(input: FdInput): Figure {
   return hasSimpleInterest(input)
     ? { label: "Interest", value: "Simple" }
@@ -32,7 +24,11 @@ function describeCompounding(input: FdInput): Figure {
 }
 
 export function describeFd(input: FdInput, result: FdResult): SchemeDescription {
-  const term = formatTerm(input);
+  const term = formatPeriod({
+    years: input.tenureYears,
+    months: input.tenureMonths,
+    days: input.tenureDays,
+  });
   const provider = describeProvider(input.provider);
   if (result.periodicPayout === null) {
     return describeSingleDeposit(input, result, {

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
-import { fdInputSchema } from "@/domain/schemes/deposits/fd";
 import { getFdRateKey } from "@/domain/schemes/deposits/rate-keys";
 import { Card, ListCard } from "@/shared/components/card";
 import { formatCount } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { buildChoiceOptions } from "@/shared/forms/choice-options";
 import { DateField } from "@/shared/forms/date-field";
 import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
@@ -24,14 +24,8 @@ const TIME_DEPOSIT_OPTIONS = postOffice.tenureYears.map((value) => ({
   value,
   label: formatCount(value, "year"),
 }));
-const PAYOUT_OPTIONS = fdInputSchema.shape.payout.options.map((value) => ({
-  value,
-  label: PAYOUT_LABELS[value],
-}));
-const COMPOUNDING_OPTIONS = fdInputSchema.shape.compounding.options.map((value) => ({
-  value,
-  label: COMPOUNDING_LABELS[value],
-}));
+const PAYOUT_OPTIONS = buildChoiceOptions(PAYOUT_LABELS);
+const COMPOUNDING_OPTIONS = buildChoiceOptions(COMPOUNDING_LABELS);
 
 function BankTermFields(): ReactElement {
   return (

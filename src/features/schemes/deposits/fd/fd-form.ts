@@ -49,7 +49,7 @@ const bankSchema = baseSchema
     error: `A tax-saver FD runs at least ${taxSaverYears} years`,
   });
 
-// The term has its own field, so the bank's three term fields survive a change of provider.
+// The term has its own field, so the bank's three term fields persist across providers.
 const postOfficeSchema = baseSchema
   .extend({
     provider: z.literal("POST_OFFICE"),

@@ -1,16 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderCalculator } from "@test/render-app";
 import { pressButton, replaceText, saveAsAccount, selectOption } from "@test/user-actions";
 
-async function renderFdForm() {
-  const user = await renderApp();
-  await pressButton(user, "Fixed deposit");
-  return user;
-}
-
 it("applies the post office preset when the provider changes", async () => {
-  const user = await renderFdForm();
+  const user = await renderCalculator("Fixed deposit");
 
   await selectOption(user, "Post office");
 
@@ -19,7 +13,7 @@ it("applies the post office preset when the provider changes", async () => {
 });
 
 it("applies the preset of a time deposit's term", async () => {
-  const user = await renderFdForm();
+  const user = await renderCalculator("Fixed deposit");
   await selectOption(user, "Post office");
 
   await selectOption(user, "1 year");
@@ -28,7 +22,7 @@ it("applies the preset of a time deposit's term", async () => {
 });
 
 it("keeps a typed rate, also after it has matched a preset", async () => {
-  const user = await renderFdForm();
+  const user = await renderCalculator("Fixed deposit");
   await replaceText(user, "Interest rate", "7.5");
 
   await selectOption(user, "Post office");
@@ -38,7 +32,7 @@ it("keeps a typed rate, also after it has matched a preset", async () => {
 });
 
 it("keeps a saved account's rate when the provider changes", async () => {
-  const user = await renderFdForm();
+  const user = await renderCalculator("Fixed deposit");
   await pressButton(user, "Calculate");
   await saveAsAccount(user, "SBI FD");
   await pressButton(user, "Back");
@@ -49,7 +43,7 @@ it("keeps a saved account's rate when the provider changes", async () => {
 });
 
 it("shows payouts instead of growth for a payout FD", async () => {
-  const user = await renderFdForm();
+  const user = await renderCalculator("Fixed deposit");
   await pressButton(user, /^Payout and tax-saver/);
   await selectOption(user, "Quarterly");
 

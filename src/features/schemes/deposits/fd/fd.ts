@@ -3,7 +3,7 @@ import { calculateFd, type FdResult } from "@/domain/schemes/deposits/fd";
 import { describeFd } from "./describe-fd";
 import { fdFormSchema, formatFdValues, type FdValues } from "./fd-form";
 import { FdFormFields } from "./fd-form-fields";
-import { FdResultSections } from "./fd-result-sections";
+import { FdResultSections } from "./fd-result";
 import type { SchemeDefinition } from "../../scheme-definition";
 
 export const fdDefinition: SchemeDefinition<"FD", FdValues, FdResult> = {

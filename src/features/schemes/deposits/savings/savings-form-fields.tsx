@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 import { Card, ListCard } from "@/shared/components/card";
 import { DateField } from "@/shared/forms/date-field";
 import { NumberField } from "@/shared/forms/number-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { EarlyBalanceNotice } from "../../components/early-balance-notice";
 import { PassbookSection } from "../../components/passbook-section";
@@ -16,7 +17,7 @@ const MONTHLY_DEPOSIT_SLIDER = { min: 0, max: 50_000, step: 500 };
 const TERM_SLIDER = { min: 3, max: 120, step: 3 };
 
 function InitialDepositField(): ReactElement {
-  const balance = passbookFormSchema.safeParse(useWatch({ name: "passbookBalance" })).data;
+  const balance = useParsedField("passbookBalance", passbookFormSchema);
   return (
     <NumberField
       name="initialDeposit"

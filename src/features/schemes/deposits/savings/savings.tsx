@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { useToday } from "@/core/services/use-today";
+import { getNearestTaxRules } from "@/domain/income-tax/tax-rules";
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
 import {
   calculateSavings,
@@ -29,6 +31,7 @@ function SavingsResultSections({
   input,
   result,
 }: SchemeResultProps<SavingsInput, SavingsResult>): ReactElement {
+  const { interest80TTA, interest80TTB } = getNearestTaxRules(useToday()).deductionCaps;
   return (
     <>
       {input.provider === "BANK" ? (
@@ -45,8 +48,9 @@ function SavingsResultSections({
       <OpeningBalanceNotice balance={input.passbookBalance} />
       <GrowthSections result={result} />
       <TaxNote>
-        Interest is taxed at your slab rate. The old regime lets you deduct ₹10,000 of it a year
-        (80TTA), or ₹50,000 from age 60 (80TTB).
+        Interest is taxed at your slab rate. The old regime lets you deduct{" "}
+        {formatRupees(interest80TTA)} of it a year (80TTA), or {formatRupees(interest80TTB)} from
+        age 60 (80TTB).
       </TaxNote>
     </>
   );

@@ -1,18 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "@test/render-app";
+import { renderCalculator } from "@test/render-app";
 import { pressButton, replaceText, selectDate, selectOption } from "@test/user-actions";
 
 import { ppfDefinition } from "./ppf";
 
 function getDefaults(context) {
   return ppfDefinition.getDefaults({ today: "2027-01-09", getRate: () => 7.1, ...context });
-}
-
-async function renderPpfForm() {
-  const user = await renderApp();
-  await pressButton(user, "PPF");
-  return user;
 }
 
 describe("with yearlyAmount", () => {
@@ -35,14 +29,14 @@ describe("with yearlyAmount", () => {
 });
 
 it("opens with the yearly maximum by 5 April", async () => {
-  await renderPpfForm();
+  await renderCalculator("PPF");
 
   expect(screen.getByText(/^Every April, by the 5th\sFirst on 5 Apr 2027/)).toBeOnTheScreen();
   expect(screen.getByText("₹40,68,209")).toBeOnTheScreen();
 });
 
 it("shows the legal maturity date when it follows the last year of deposits", async () => {
-  const user = await renderPpfForm();
+  const user = await renderCalculator("PPF");
   await selectDate(user, "Start date", "2027-04-01");
 
   await pressButton(user, "Calculate");
@@ -52,7 +46,7 @@ it("shows the legal maturity date when it follows the last year of deposits", as
 });
 
 it("runs to the legal maturity from a start date in an earlier financial year", async () => {
-  const user = await renderPpfForm();
+  const user = await renderCalculator("PPF");
   await selectDate(user, "Start date", "2020-04-01");
 
   await pressButton(user, "Calculate");
@@ -61,7 +55,7 @@ it("runs to the legal maturity from a start date in an earlier financial year", 
 });
 
 it("converts the maximum deposit when the frequency changes", async () => {
-  const user = await renderPpfForm();
+  const user = await renderCalculator("PPF");
 
   await selectOption(user, "Monthly");
 
@@ -69,7 +63,7 @@ it("converts the maximum deposit when the frequency changes", async () => {
 });
 
 it("keeps any other deposit when the frequency changes", async () => {
-  const user = await renderPpfForm();
+  const user = await renderCalculator("PPF");
   await replaceText(user, "Yearly deposit", "5000");
 
   await selectOption(user, "Monthly");
@@ -78,7 +72,7 @@ it("keeps any other deposit when the frequency changes", async () => {
 });
 
 it("extends the term without deposits", async () => {
-  const user = await renderPpfForm();
+  const user = await renderCalculator("PPF");
   await replaceText(user, "Term", "20");
 
   await user.press(screen.getByRole("switch", { name: "Keep depositing" }));

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { getCalendarMonth, getDayOfMonth } from "@/domain/calendar/dates";
@@ -12,6 +11,7 @@ import { Strong } from "@/shared/components/text";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
 import { ToggleField } from "@/shared/forms/toggle-field";
+import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { PassbookSection } from "../../components/passbook-section";
 import type { DefaultsContext, SchemeDefinition, SchemeDescription } from "../../scheme-definition";
@@ -19,7 +19,7 @@ import { checkRunningAccount } from "../check-running-account";
 import { DepositRateField, ExtendedTermField } from "../components/deposit-fields";
 import { createExtendedTermSchema } from "../deposit-form";
 import { describeScheduledDeposit } from "./describe-scheduled";
-import { PpfResultSections } from "./ppf-result-sections";
+import { PpfResultSections } from "./ppf-result";
 import { ScheduledDepositFields, ScheduledStartDateField } from "./scheduled-fields";
 import {
   createScheduledFormSchema,
@@ -72,7 +72,7 @@ function describePpf(input: PpfInput, result: PpfResult): SchemeDescription {
 }
 
 function ExtensionDepositsField(): ReactElement | null {
-  const tenureYears = termSchema.safeParse(useWatch({ name: "tenureYears" })).data;
+  const tenureYears = useParsedField("tenureYears", termSchema);
   if (tenureYears === undefined || tenureYears === RULES.tenureYears) {
     return null;
   }

@@ -1,14 +1,18 @@
 /** A scheme's own words for the columns and series of its charts. */
-export interface GrowthTerms {
+export interface GrowthLabels {
   readonly paidIn: string;
   readonly earned: string;
   readonly balance: string;
 }
 
-export const DEPOSIT_TERMS: GrowthTerms = {
+export const DEPOSIT_GROWTH_LABELS: GrowthLabels = {
   paidIn: "Deposited",
   earned: "Interest",
   balance: "Balance",
 };
 
-export const FUND_TERMS: GrowthTerms = { paidIn: "Invested", earned: "Gains", balance: "Value" };
+export const FUND_GROWTH_LABELS: GrowthLabels = {
+  paidIn: "Invested",
+  earned: "Gains",
+  balance: "Value",
+};

@@ -11,7 +11,7 @@ import {
   createRateSchema,
 } from "@/shared/forms/field-schemas";
 
-import { describeLoanIssue } from "./loan-issue-message";
+import { describeLoanIssue } from "./describe-loan-issue";
 
 /** Checks each field alone. Rows are numbers already, because their sheets parse them. */
 export const loanFieldsSchema = z.object({

@@ -1,4 +1,4 @@
-import { formatLoanValues, loanFormSchema } from "./loan-form-schema";
+import { formatLoanValues, loanFormSchema } from "./loan-form";
 
 const PREPAYMENT = { month: 24, amount: 500_000, mode: "REDUCE_TENURE", frequency: "ONE_TIME" };
 const RATE_CHANGE = { month: 12, rate: 9, mode: "KEEP_EMI" };

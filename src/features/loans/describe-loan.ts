@@ -17,7 +17,7 @@ import {
 import type { EventDefinition, EventRow } from "./events/event-definition";
 import { prepaymentDefinition } from "./events/prepayments";
 import { rateChangeDefinition } from "./events/rate-changes";
-import { getRealSavings } from "./loan-effect";
+import { getSignificantSavings } from "./loan-effect";
 import { formatLoanMonth } from "./loan-month";
 
 export function formatEmiHeadline({ emi, emiChanges }: LoanResult): Figure {
@@ -50,7 +50,7 @@ function listEventFigures<Row extends EventRow, Values>(
 
 function listComparisonFigures(result: LoanResult): Figure[] {
   const figures: Figure[] = [];
-  const savings = getRealSavings(result);
+  const savings = getSignificantSavings(result);
   if (result.revisedEndMonth !== result.originalEndMonth) {
     figures.push({ label: "Original end date", value: formatMonth(result.originalEndMonth) });
   }

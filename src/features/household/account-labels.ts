@@ -1,7 +1,7 @@
 import type { LedgerType } from "@/domain/accounts/build-ledger";
 
 /** What users call the parts of one type of account. */
-interface AccountTerms {
+interface AccountLabels {
   readonly balance: string;
   /** Shown under a balance that needs explaining. */
   readonly balanceNote?: string;
@@ -12,7 +12,7 @@ interface AccountTerms {
   readonly ended: string;
 }
 
-const DEPOSIT: AccountTerms = {
+const DEPOSIT: AccountLabels = {
   balance: "Estimated value",
   payment: "deposit",
   payout: "payout",
@@ -20,7 +20,7 @@ const DEPOSIT: AccountTerms = {
   ended: "Matured",
 };
 
-const LOAN: AccountTerms = {
+const LOAN: AccountLabels = {
   ...DEPOSIT,
   balance: "Left to repay",
   payment: "payment",
@@ -28,7 +28,7 @@ const LOAN: AccountTerms = {
   ended: "Closed",
 };
 
-const FUND: AccountTerms = {
+const FUND: AccountLabels = {
   ...DEPOSIT,
   payment: "instalment",
   payout: "withdrawal",
@@ -36,14 +36,14 @@ const FUND: AccountTerms = {
   ended: "Ran out",
 };
 
-const RETIREMENT: AccountTerms = {
+const RETIREMENT: AccountLabels = {
   ...DEPOSIT,
   payment: "contribution",
   end: "pays out",
   ended: "Paid out",
 };
 
-const POLICY: AccountTerms = {
+const POLICY: AccountLabels = {
   ...DEPOSIT,
   balance: "Premiums paid",
   balanceNote: "Premiums buy cover, so they aren’t counted as savings.",
@@ -52,7 +52,7 @@ const POLICY: AccountTerms = {
   ended: "Cover ended",
 };
 
-export const ACCOUNT_TERMS: Record<LedgerType, AccountTerms> = {
+export const ACCOUNT_LABELS: Record<LedgerType, AccountLabels> = {
   HOME_LOAN: LOAN,
   CAR_LOAN: LOAN,
   SAVINGS: { ...FUND, payment: "deposit" },

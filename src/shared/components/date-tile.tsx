@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
 import { getDayOfMonth, type IsoDate } from "@/domain/calendar/dates";
-import { Column } from "@/shared/components/stack";
-import { Text } from "@/shared/components/text";
 import { formatShortMonthName } from "@/shared/format/dates";
 import { TONES, type Tone } from "@/shared/theme/tones";
 import { useLayout } from "@/shared/theme/use-layout";
+
+import { Column } from "./stack";
+import { Text } from "./text";
 
 const TILE_SIZE = 46;
 

@@ -3,11 +3,9 @@ import { z } from "zod";
 
 import { useToday } from "@/core/services/use-today";
 import { attemptWrite } from "@/core/stores/attempt-write";
-import { resetRates, saveRateEdit, usePresetRates } from "@/core/stores/rate-store";
+import { saveRateEdit, usePresetRates } from "@/core/stores/rate-store";
 import { resolvePresetRate } from "@/domain/rates/preset-rate";
-import { RATE_KEYS, type RateKey } from "@/domain/rates/scheme-rate";
-import { ConfirmSheet } from "@/shared/components/confirm-sheet";
-import { showToast } from "@/shared/components/toast-store";
+import type { RateKey } from "@/domain/rates/scheme-rate";
 import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
 import { formatPercent } from "@/shared/format/numbers";
 import { describePresetRate } from "@/shared/format/preset-rate";
@@ -15,20 +13,17 @@ import { createRateSchema } from "@/shared/forms/field-schemas";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { NumberField } from "@/shared/forms/number-field";
 
+import { attemptRateReset } from "../attempt-rate-reset";
 import { RATE_CATALOGUE } from "../rate-catalogue";
-
-const RESET_FAILURE_MESSAGE = "Couldn’t reset. Nothing was changed. Try again.";
 
 const rateFormSchema = z.object({ rate: createRateSchema() });
 
-interface RateSheetProps {
+interface RateEditSheetProps {
+  readonly rateKey: RateKey;
   readonly onClose: () => void;
 }
 
-export function RateEditSheet({
-  rateKey,
-  onClose,
-}: RateSheetProps & { readonly rateKey: RateKey }): ReactElement {
+export function RateEditSheet({ rateKey, onClose }: RateEditSheetProps): ReactElement {
   const today = useToday();
   const getPresetRate = usePresetRates();
   const presetRate = getPresetRate(rateKey);
@@ -41,7 +36,7 @@ export function RateEditSheet({
   }
 
   const reset = useExclusiveAction(async () => {
-    if (await attemptWrite(resetRates([rateKey]), RESET_FAILURE_MESSAGE)) {
+    if (await attemptRateReset([rateKey])) {
       onClose();
     }
   });
@@ -68,24 +63,5 @@ export function RateEditSheet({
         autoFocus
       />
     </FormSheet>
-  );
-}
-
-export function RateResetAllSheet({ onClose }: RateSheetProps): ReactElement {
-  const reset = useExclusiveAction(async () => {
-    if (await attemptWrite(resetRates(RATE_KEYS), RESET_FAILURE_MESSAGE)) {
-      onClose();
-      showToast("All rates reset");
-    }
-  });
-  return (
-    <ConfirmSheet
-      title="Reset all rates?"
-      message="Every rate you changed goes back to the one that came with the app. Saved accounts keep their own rates."
-      confirmLabel="Reset"
-      isBusy={reset.isRunning}
-      onConfirm={reset.runAction}
-      onCancel={onClose}
-    />
   );
 }

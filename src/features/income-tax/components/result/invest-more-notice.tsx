@@ -10,7 +10,7 @@ function explainNoSaving({ tax, investMore }: TaxPlan): string {
   if (tax[tax.cheaperRegime].totalTax === 0) {
     return "you already pay none";
   }
-  if (investMore.totalRoom === 0) {
+  if (investMore.totalUnused === 0) {
     return "these sections are full";
   }
   return tax.cheaperRegime === "new"
@@ -18,23 +18,23 @@ function explainNoSaving({ tax, investMore }: TaxPlan): string {
     : "these deductions don’t reduce equity gains";
 }
 
-/** The real effect of investing: today's cheaper regime against the cheaper one afterwards. */
-export function InvestMoreVerdict({ plan }: { readonly plan: TaxPlan }): ReactElement {
-  const { hasYearEnded, lastDate, realSaving, amountToInvest } = plan.investMore;
+/** The net effect of investing: today's cheaper regime against the cheaper one afterwards. */
+export function InvestMoreNotice({ plan }: { readonly plan: TaxPlan }): ReactElement {
+  const { hasYearEnded, lastDate, netSaving, amountToInvest } = plan.investMore;
   const amount = formatRupees(amountToInvest);
-  const saving = formatRupees(realSaving);
+  const saving = formatRupees(netSaving);
 
   if (hasYearEnded) {
     return (
       <Notice tone="neutral" icon="calendar-remove-outline">
         The last day to invest, {formatDate(lastDate)}, has passed.{" "}
-        {realSaving > 0
+        {netSaving > 0
           ? `Another ${amount} would have saved ${saving}.`
           : "Investing more wouldn’t have lowered your tax."}
       </Notice>
     );
   }
-  if (realSaving === 0) {
+  if (netSaving === 0) {
     return <Notice>Investing more won’t lower your tax: {explainNoSaving(plan)}.</Notice>;
   }
   return (

@@ -1,4 +1,4 @@
-import { formatGstValues, gstFormSchema } from "./gst-form-schema";
+import { formatGstValues, gstFormSchema } from "./gst-form";
 
 const INPUT = { amount: 1180.5, rate: 18, mode: "REMOVE", supply: "INTER_STATE" };
 
