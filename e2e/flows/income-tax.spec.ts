@@ -41,7 +41,7 @@ test("acceptance 2: tax on a taxable 13 lakh stays within the income above 12 la
   await expectRow(app, "Total tax", "₹78,000", "₹2,18,400");
 });
 
-test("acceptance 3: Invest more shows the 80C room and the old regime's saving", async ({
+test("acceptance 3: Invest more shows the unused 80C cap and the old regime's saving", async ({
   app,
 }) => {
   await openTaxForm(app, "2024-25");

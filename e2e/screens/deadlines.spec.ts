@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 
-import { buildKey } from "@/core/storage/storage-keys";
 import { buildAccount, buildProfile } from "@test/builders";
 import { buildTaxInput } from "@test/reference-cases/tax-input-builder";
 
+import { storeRecords } from "./screen-setup";
 import { test } from "../support/fixtures";
 
 /** Stores a profile and its tax account, with no salary and one payment, before the app starts. */
@@ -15,10 +15,8 @@ async function storeTaxpayer(page, { name, otherIncome }) {
     taxPaid: { advanceTax: [{ date: "2026-06-10", amount: 100_000 }] },
   });
   const account = buildAccount({ type: "INCOME_TAX", input });
-  await page.addInitScript((records) => Object.assign(localStorage, records), {
-    [buildKey("profile", profile.id)]: JSON.stringify(profile),
-    [buildKey("account", account.id)]: JSON.stringify(account),
-  });
+  await storeRecords(page, "profile", [profile]);
+  await storeRecords(page, "account", [account]);
 }
 
 test("Deadlines on first launch", async ({ app }) => {

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { openCalculator } from "./screen-setup";
 import { test } from "../support/fixtures";
 
 const DEFAULT_RESULTS = [
@@ -14,14 +15,9 @@ const DEFAULT_RESULTS = [
   { slug: "kvp", name: "KVP", headline: "₹2,00,000" },
 ];
 
-async function openForm(app, calculatorName) {
-  await app.openApp();
-  await app.pressButton(calculatorName);
-}
-
 for (const { slug, name, headline } of DEFAULT_RESULTS) {
   test(`${name} with its defaults`, async ({ app }) => {
-    await openForm(app, name);
+    await openCalculator(app, name);
     await app.inspectScreen(`deposits-${slug}-form`);
 
     await app.pressButton("Calculate");
@@ -32,7 +28,7 @@ for (const { slug, name, headline } of DEFAULT_RESULTS) {
 }
 
 test("FD with the largest monthly payout", async ({ app }) => {
-  await openForm(app, "Fixed deposit");
+  await openCalculator(app, "Fixed deposit");
   await app.replaceText("Deposit", "10000000000");
   await app.replaceText("Interest rate", "50");
   await app.replaceText("Plus months", "11");
@@ -48,7 +44,7 @@ test("FD with the largest monthly payout", async ({ app }) => {
 });
 
 test("FD with the shortest term", async ({ app }) => {
-  await openForm(app, "Fixed deposit");
+  await openCalculator(app, "Fixed deposit");
   await app.replaceText("Term", "0");
   await app.inspectScreen("deposits-fd-invalid-term");
 
@@ -60,7 +56,7 @@ test("FD with the shortest term", async ({ app }) => {
 });
 
 test("Post office time deposit", async ({ app }) => {
-  await openForm(app, "Fixed deposit");
+  await openCalculator(app, "Fixed deposit");
   await app.selectOption("Post office");
   await app.inspectScreen("deposits-time-deposit-form");
 
@@ -71,7 +67,7 @@ test("Post office time deposit", async ({ app }) => {
 });
 
 test("PPF above its yearly limit", async ({ app }) => {
-  await openForm(app, "PPF");
+  await openCalculator(app, "PPF");
   await app.pressButton(/^When you deposit/);
 
   await app.replaceText("Yearly deposit", "200000");
@@ -81,7 +77,7 @@ test("PPF above its yearly limit", async ({ app }) => {
 });
 
 test("PPF from a passbook balance", async ({ app }) => {
-  await openForm(app, "PPF");
+  await openCalculator(app, "PPF");
   await app.replaceText("Term", "20");
   await app.pressButton(/^Already running/);
   await app.replaceText("Balance", "1000000");
@@ -95,7 +91,7 @@ test("PPF from a passbook balance", async ({ app }) => {
 });
 
 test("Savings with a balance before the start date", async ({ app }) => {
-  await openForm(app, "Savings account");
+  await openCalculator(app, "Savings account");
   await app.pressButton(/^Already running/);
   await app.replaceText("Balance", "250000");
 
@@ -106,7 +102,7 @@ test("Savings with a balance before the start date", async ({ app }) => {
 });
 
 test("SCSS with an extension and a year's payouts", async ({ app }) => {
-  await openForm(app, "SCSS");
+  await openCalculator(app, "SCSS");
   await app.replaceText("Term", "8");
   await app.pressButton("Calculate");
 

@@ -1,38 +1,23 @@
 import { expect } from "@playwright/test";
 
-import { buildCalculation } from "../../test/household/calculations";
+import { buildAccount, buildProfile } from "@test/builders";
+import { buildCalculation } from "@test/household/calculations";
+
+import { storeRecords } from "./screen-setup";
 import { test } from "../support/fixtures";
 
 const LONG_NAME = "Wedding and higher education certificate";
-const TIMESTAMP = "2026-12-05T04:30:00.000Z";
 
 /** Each of `accounts` is a calculation with overrides. `profileId` is an index into `profileNames`. */
 async function openStoredAccounts(app, accounts, profileNames = ["Me"]) {
-  const records = [
-    ...profileNames.map((name, index) => [
-      "profile",
-      { id: `${index}`, name, ageBand: "<60", createdAt: new Date(index).toISOString() },
-    ]),
-    ...accounts.map((account, index) => [
-      "account",
-      {
-        id: `${index}`,
-        profileId: "0",
-        name: "Account",
-        isPlan: false,
-        hasMaturityReminder: false,
-        lastResult: { headline: 0, headlineKind: "MATURITY", totals: {}, computedAt: TIMESTAMP },
-        createdAt: TIMESTAMP,
-        updatedAt: TIMESTAMP,
-        ...account,
-      },
-    ]),
-  ];
-  await app.page.addInitScript((storedRecords) => {
-    for (const [kind, record] of storedRecords) {
-      localStorage.setItem(`lakhwise:v1:${kind}:${record.id}`, JSON.stringify(record));
-    }
-  }, records);
+  const profiles = profileNames.map((name, index) =>
+    buildProfile({ id: `${index}`, name, createdAt: new Date(index).toISOString() }),
+  );
+  const storedAccounts = accounts.map((account, index) =>
+    buildAccount(account, { id: `${index}`, profileId: "0", ...account }),
+  );
+  await storeRecords(app.page, "profile", profiles);
+  await storeRecords(app.page, "account", storedAccounts);
   await app.openApp();
   await app.openTab("Saved");
 }

@@ -1,11 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { openCalculator } from "./screen-setup";
 import { test } from "../support/fixtures";
-
-async function openTaxForm(app) {
-  await app.openApp();
-  await app.pressButton("Income tax");
-}
 
 async function enterYearlySalary(app, text) {
   await app.selectOption("Whole year");
@@ -13,7 +9,7 @@ async function enterYearlySalary(app, text) {
 }
 
 test("the tax form, empty and invalid", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.inspectScreen("income-tax-form-empty");
 
   await app.replaceText("Apr 2026", "-500");
@@ -26,7 +22,7 @@ test("the tax form, empty and invalid", async ({ app }) => {
 });
 
 test("a salary with TDS on course, from the form to the breakdown", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.pressButton(/^Old regime deductions/);
   await app.replaceText("80C investments", "100000");
   await app.replaceText("Health insurance", "15000");
@@ -51,7 +47,7 @@ test("a salary with TDS on course, from the form to the breakdown", async ({ app
 });
 
 test("the income sections of the tax form", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.selectOption("2024-25");
   await app.replaceText("Apr 2024", "150000");
   await app.selectOption("Whole year");
@@ -65,7 +61,7 @@ test("the income sections of the tax form", async ({ app }) => {
 });
 
 test("the deduction sections of the tax form", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await enterYearlySalary(app, "1800000");
   await app.pressButton(/^Old regime deductions/);
   await app.replaceText("80C investments", "180000");
@@ -79,7 +75,7 @@ test("the deduction sections of the tax form", async ({ app }) => {
 });
 
 test("advance tax on gains, for a taxpayer on the costlier regime", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.replaceText("Apr 2026", "100000");
   await app.pressButton(/^Other income/);
   await app.replaceText("Short-term gains", "300000");
@@ -99,7 +95,7 @@ test("advance tax on gains, for a taxpayer on the costlier regime", async ({ app
 });
 
 test("a pensioner's refund in a year that has ended", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.selectOption("2025-26");
   await enterYearlySalary(app, "900000");
   await app.pressButton(/^Your age/);
@@ -114,7 +110,7 @@ test("a pensioner's refund in a year that has ended", async ({ app }) => {
 });
 
 test("the tax screens with the largest salary", async ({ app }) => {
-  await openTaxForm(app);
+  await openCalculator(app, "Income tax");
   await app.replaceText("Apr 2026", "10000000000");
   await app.inspectScreen("income-tax-form-largest");
 

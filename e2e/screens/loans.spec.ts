@@ -1,11 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { openCalculator } from "./screen-setup";
 import { test } from "../support/fixtures";
-
-async function openLoanForm(app, calculatorName = "Home loan") {
-  await app.openApp();
-  await app.pressButton(calculatorName);
-}
 
 async function fillPrepayment(app, amount, month) {
   await app.pressButton("Add prepayment");
@@ -20,7 +16,7 @@ async function fillRateChange(app, rate, month) {
 }
 
 test("Car loan without events", async ({ app }) => {
-  await openLoanForm(app, "Car loan");
+  await openCalculator(app, "Car loan");
   await app.inspectScreen("loans-car-form");
 
   await app.pressButton("Calculate");
@@ -30,7 +26,7 @@ test("Car loan without events", async ({ app }) => {
 });
 
 test("Loan form with an invalid tenure", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
 
   await app.replaceText("Tenure", "0");
 
@@ -39,7 +35,7 @@ test("Loan form with an invalid tenure", async ({ app }) => {
 });
 
 test("Home loan with a prepayment and a rate change", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
   await fillPrepayment(app, "500000", "24");
   await app.inspectScreen("loans-prepayment-sheet");
   await app.pressButton("Add to loan");
@@ -54,7 +50,7 @@ test("Home loan with a prepayment and a rate change", async ({ app }) => {
 });
 
 test("Loan result with a year open, and Share", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
   await app.pressButton("Calculate");
 
   await app.pressButton(/2026-27/);
@@ -66,7 +62,7 @@ test("Loan result with a year open, and Share", async ({ app }) => {
 });
 
 test("Loan form with an impossible rate change", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
   await fillRateChange(app, "11", "12");
   await app.selectOption("Keep EMI");
 
@@ -79,7 +75,7 @@ test("Loan form with an impossible rate change", async ({ app }) => {
 });
 
 test("Largest loan, with an EMI change every month", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
   await app.replaceText("Loan amount", "10000000000");
   await app.replaceText("Interest rate", "50");
   await app.replaceText("Tenure", "480");
@@ -96,7 +92,7 @@ test("Largest loan, with an EMI change every month", async ({ app }) => {
 });
 
 test("Saved loan with a long name", async ({ app }) => {
-  await openLoanForm(app);
+  await openCalculator(app, "Home loan");
   await app.pressButton("Calculate");
 
   await app.saveAsAccount("Flat in Thiruvananthapuram, second floor");
