@@ -23,7 +23,7 @@ export type StackRoutes = {
     type: CalculatorType;
     /** The saved account that the form edits. */
     accountId?: string;
-    /** Prefills PPF, ELSS or NPS with the room left under a tax section. */
+    /** Prefills PPF, ELSS or NPS with the unused amount of a tax section. */
     yearlyAmount?: number;
     /** The salary month that the tax form opens at. */
     salaryMonth?: YearMonth;

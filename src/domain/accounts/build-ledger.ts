@@ -25,8 +25,6 @@ import { buildNpsLedger } from "@/domain/schemes/retirement/nps";
 
 import type { Calculation, CalculationOf, InputByType } from "./calculation";
 
-export { calculateValidLoan };
-
 /** The calculators whose money moves over time. */
 export type LedgerType = Exclude<CalculatorType, "INCOME_TAX" | "HRA" | "GST">;
 

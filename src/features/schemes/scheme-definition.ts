@@ -5,13 +5,13 @@ import type { SchemeType } from "@/domain/calculator-type";
 import type { IsoDate } from "@/domain/calendar/dates";
 import type { RateKey } from "@/domain/rates/scheme-rate";
 import type { Figure } from "@/shared/format/figure";
-import type { FormSchema } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 
 export interface DefaultsContext {
   readonly today: IsoDate;
   /** The preset rate, with the user's edit applied. */
   readonly getRate: (key: RateKey) => number;
-  /** The room left under a tax section, when the form is opened from "Invest more". */
+  /** The unused part of a deduction cap, when the form is opened from "Invest more". */
   readonly yearlyAmount?: number;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/shared/components/card";
+import { Deferred } from "@/shared/components/deferred";
 import { Table } from "@/shared/components/table/table";
 import type { TableRow } from "@/shared/components/table/table-layout";
 import { formatRupees } from "@/shared/format/numbers";
@@ -27,7 +28,7 @@ interface YearByYearCardProps {
   readonly years: readonly YearFigures[];
 }
 
-/** A bar chart above a folded table, with one bar and one row for each year. */
+/** A bar chart above a collapsed table, with one bar and one row for each year. */
 export function YearByYearCard({
   yearTitle,
   series,
@@ -46,8 +47,10 @@ export function YearByYearCard({
   }));
   return (
     <Card title="Year by year" trailing={<Legend series={series} />}>
-      <BarChart series={series} bars={bars} summary={summary} />
-      <Table columns={[yearTitle, ...amountTitles]} rows={rows} preview={{ rowNoun: "years" }} />
+      <Deferred>
+        <BarChart series={series} bars={bars} summary={summary} />
+        <Table columns={[yearTitle, ...amountTitles]} rows={rows} preview={{ rowNoun: "years" }} />
+      </Deferred>
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { Text } from "./text";
 
 export interface ScreenHeaderProps {
   readonly title: string;
-  readonly subtitle?: string;
+  readonly subtitle?: ReactNode;
   /** Icon buttons at the right. */
   readonly actions?: ReactNode;
 }

@@ -1,7 +1,8 @@
-import dayjs from "dayjs";
-
 import {
   countDaysBetween,
+  getCalendarMonth,
+  getDayOfMonth,
+  getYear,
   MONTHS_PER_YEAR,
   type IsoDate,
   type YearMonth,
@@ -9,29 +10,44 @@ import {
 
 import { formatCount } from "./numbers";
 
+const MONTH_NAMES = [
+  "January",
+  "February",
+  "March",
+  "April",
+  "May",
+  "June",
+  "July",
+  "August",
+  "September",
+  "October",
+  "November",
+  "December",
+];
+
 /** "2 Jan 2027" */
 export function formatDate(date: IsoDate): string {
-  return dayjs(date).format("D MMM YYYY");
+  return `${formatDayAndMonth(date)} ${getYear(date)}`;
 }
 
 /** "14 Mar" */
 export function formatDayAndMonth(date: IsoDate): string {
-  return dayjs(date).format("D MMM");
+  return `${getDayOfMonth(date)} ${formatShortMonthName(date)}`;
 }
 
 /** "Apr 2026" */
 export function formatMonth(month: YearMonth | IsoDate): string {
-  return dayjs(month).format("MMM YYYY");
+  return `${formatShortMonthName(month)} ${getYear(month)}`;
 }
 
 /** "January" */
 export function formatMonthName(month: YearMonth | IsoDate): string {
-  return dayjs(month).format("MMMM");
+  return MONTH_NAMES[getCalendarMonth(month) - 1];
 }
 
 /** "Jan" */
 export function formatShortMonthName(month: YearMonth | IsoDate): string {
-  return dayjs(month).format("MMM");
+  return formatMonthName(month).slice(0, 3);
 }
 
 /** "16 years 3 months" */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ChipGroup, type ChoiceOption } from "@/shared/components/chip-group";
 import { SegmentedControl } from "@/shared/components/segmented-control";
@@ -16,23 +16,16 @@ interface ChoiceFieldProps<Value> extends FieldProps {
   readonly onChange?: (value: Value) => void;
 }
 
-interface ChoiceInputProps<Value> extends ChoiceFieldProps<Value> {
-  readonly value: Value;
-  readonly error?: string;
-  readonly setValue: (value: Value) => void;
-}
-
-function ChoiceInput<Value>({
+export function ChoiceField<Value>({
+  name,
   label,
   hint,
   options,
   appearance = "segments",
   isLabelHidden,
-  value,
-  error,
-  setValue,
   onChange,
-}: ChoiceInputProps<Value>): ReactElement {
+}: ChoiceFieldProps<Value>): ReactElement {
+  const { value, error, setValue } = useField<Value>(name, label);
   const Control = appearance === "chips" ? ChipGroup : SegmentedControl;
 
   function handleChange(nextValue: Value): void {
@@ -50,12 +43,4 @@ function ChoiceInput<Value>({
       <Control label={label} options={options} value={value} onChange={handleChange} />
     </Column>
   );
-}
-
-// `memo` erases the type parameter.
-const MemoizedChoiceInput = memo(ChoiceInput) as typeof ChoiceInput;
-
-export function ChoiceField<Value>(props: ChoiceFieldProps<Value>): ReactElement {
-  const { value, error, setValue } = useField<Value>(props.name, props.label);
-  return <MemoizedChoiceInput {...props} value={value} error={error} setValue={setValue} />;
 }

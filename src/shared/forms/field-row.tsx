@@ -45,10 +45,16 @@ interface FieldLabelProps extends Omit<FieldProps, "name"> {
   readonly error?: string;
 }
 
-export function FieldLabel({ label, hint, valueInWords, error }: FieldLabelProps): ReactElement {
+export function FieldLabel({
+  label,
+  hint,
+  valueInWords,
+  error,
+  flexBasis,
+}: FieldLabelProps & { readonly flexBasis?: number }): ReactElement {
   const notes = error === undefined ? [valueInWords, hint].filter(Boolean) : [];
   return (
-    <Column>
+    <Column flexGrow={1} flexShrink={1} flexBasis={flexBasis}>
       <Text>{label}</Text>
       {notes.map((note, index) => (
         <Text key={index} variant="caption" color="$textMuted">
@@ -72,9 +78,7 @@ export function FieldRow({
   const { fontScale } = useLayout();
   return (
     <SpreadRow>
-      <Column flexGrow={1} flexShrink={1} flexBasis={MIN_LABEL_WIDTH * fontScale}>
-        <FieldLabel {...labelProps} />
-      </Column>
+      <FieldLabel {...labelProps} flexBasis={MIN_LABEL_WIDTH * fontScale} />
       {children}
     </SpreadRow>
   );

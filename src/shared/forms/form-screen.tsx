@@ -1,22 +1,19 @@
 import type { ReactElement } from "react";
-import { FormProvider, type FieldValues } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 
 import { Screen, type ScreenProps } from "@/shared/components/screen";
 
-import type { LiveForm } from "./use-live-form";
+import { LiveFormProvider, type LiveFormProps } from "./live-form-provider";
 
-interface FormScreenProps<Values extends FieldValues, Input> extends ScreenProps {
-  readonly form: LiveForm<Values, Input>;
-}
-
-/** A `Screen` whose fields and footer read `form`. */
+/** A `Screen` whose header, fields and footer share one form. */
 export function FormScreen<Values extends FieldValues, Input>({
-  form,
+  schema,
+  defaultValues,
   ...screenProps
-}: FormScreenProps<Values, Input>): ReactElement {
+}: ScreenProps & LiveFormProps<Values, Input>): ReactElement {
   return (
-    <FormProvider {...form}>
+    <LiveFormProvider schema={schema} defaultValues={defaultValues}>
       <Screen {...screenProps} />
-    </FormProvider>
+    </LiveFormProvider>
   );
 }

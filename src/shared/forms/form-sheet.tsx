@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useForm, type DefaultValues, type FieldValues } from "react-hook-form";
 
@@ -8,7 +7,7 @@ import { Sheet } from "@/shared/components/sheet";
 import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
 
 import { DiscardSheet } from "./discard-sheet";
-import type { FormSchema } from "./use-live-form";
+import { createResolver, type FormSchema } from "./form-schema";
 
 interface FormSheetProps<Values, Input> {
   readonly title: string;
@@ -35,7 +34,7 @@ export function FormSheet<Values extends FieldValues, Input>({
   children,
 }: FormSheetProps<Values, Input>): ReactElement {
   const form = useForm<Values, unknown, Input>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues,
     mode: "onChange",
   });

@@ -1,16 +1,15 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
-import { FormProvider } from "react-hook-form";
 import { DeviceEventEmitter, Keyboard, Platform } from "react-native";
 import { z } from "zod";
 
 import { renderThemed } from "@test/render-themed";
 import { pressButton, replaceText } from "@test/user-actions";
 
+import { CollapsibleSection } from "./collapsible-section";
 import { amountOrZeroSchema } from "./field-schemas";
-import { FoldedSection } from "./folded-section";
 import { FormBody } from "./form-body";
+import { LiveFormProvider } from "./live-form-provider";
 import { NumberField } from "./number-field";
-import { useLiveForm } from "./use-live-form";
 
 const schema = z.object({ amount: amountOrZeroSchema });
 
@@ -24,11 +23,10 @@ const amountField = (
 );
 
 function AmountForm({ amount = "", children = amountField }) {
-  const form = useLiveForm(schema, { amount });
   return (
-    <FormProvider {...form}>
+    <LiveFormProvider schema={schema} defaultValues={{ amount }}>
       <FormBody>{children}</FormBody>
-    </FormProvider>
+    </LiveFormProvider>
   );
 }
 
@@ -76,12 +74,12 @@ it("sets the text from the slider's step index", async () => {
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("1,50,000");
 });
 
-it("shows a folded field's error on its section's row", async () => {
+it("shows a collapsed field's error on its section's row", async () => {
   await renderThemed(
     <AmountForm amount="-500">
-      <FoldedSection title="More" summary="Optional" icon="plus" fieldNames={["amount"]}>
+      <CollapsibleSection title="More" summary="Optional" icon="plus" fieldNames={["amount"]}>
         {amountField}
-      </FoldedSection>
+      </CollapsibleSection>
     </AmountForm>,
   );
 

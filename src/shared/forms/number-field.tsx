@@ -69,21 +69,10 @@ function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScal
   return Math.max(MIN_FIELD_BOX_WIDTH * fontScale, textWidth + BOX_INSET);
 }
 
-// Memoized because validating the form re-renders every controller on each keystroke.
+// Memoized because any change to the errors re-renders every field of the form.
 const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactElement {
-  const {
-    name,
-    label,
-    hint,
-    unit,
-    slider,
-    placeholder,
-    autoFocus,
-    text,
-    error,
-    onFocus,
-    onChangeText,
-  } = props;
+  const { label, hint, unit, slider, placeholder, autoFocus, text, error, onFocus, onChangeText } =
+    props;
   const { prefix, suffix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
   const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration();
   const { fontScale } = useLayout();

@@ -41,7 +41,7 @@ function isFieldFocused({ inputRef }: RegisteredField): boolean {
   return inputRef.current?.isFocused() ?? false;
 }
 
-/** Fields mount out of order when sections unfold, so their order comes from their positions. */
+/** Fields mount out of order when sections expand, so their order comes from their positions. */
 async function sortFields(
   fields: readonly RegisteredField[],
   content: View,

@@ -6,7 +6,7 @@ import {
   type InputByType,
 } from "@/domain/accounts/calculation";
 import type { CalculatorType } from "@/domain/calculator-type";
-import type { FormSchema } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
 /** The enclosing form's calculation in its stored shape, or `null` while the form is invalid. */

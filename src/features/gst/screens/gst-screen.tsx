@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import type { GstInput } from "@/domain/gst/gst-input";
 import { GST_RATES } from "@/domain/gst/gst-rates";
 import { CalculatorFormScreen, useSavedInput } from "@/features/accounts";
 import { Disclaimer } from "@/shared/components/disclaimer";
-import { useLiveForm } from "@/shared/forms/use-live-form";
 
 import { GstActions } from "../components/gst-actions";
 import { GstBreakdownCard } from "../components/gst-breakdown-card";
 import { GstFieldsCard } from "../components/gst-fields-card";
 import { GstHero } from "../components/gst-hero";
-import { formatGstValues, gstFormSchema } from "../gst-form-schema";
+import { formatGstValues, gstFormSchema } from "../gst-form";
 
 const DEFAULT_INPUT: GstInput = {
   amount: 10_000,
@@ -21,10 +20,14 @@ const DEFAULT_INPUT: GstInput = {
 
 export function GstScreen(): ReactElement {
   const savedInput = useSavedInput("GST");
-  const [defaultValues] = useState(() => formatGstValues(savedInput ?? DEFAULT_INPUT));
-  const form = useLiveForm(gstFormSchema, defaultValues);
+  const defaultValues = formatGstValues(savedInput ?? DEFAULT_INPUT);
   return (
-    <CalculatorFormScreen type="GST" form={form} schema={gstFormSchema} Actions={GstActions}>
+    <CalculatorFormScreen
+      type="GST"
+      defaultValues={defaultValues}
+      schema={gstFormSchema}
+      Actions={GstActions}
+    >
       <GstHero />
       <GstFieldsCard />
       <GstBreakdownCard />

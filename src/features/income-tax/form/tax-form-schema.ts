@@ -7,7 +7,7 @@ import { getDefaultTdsMonthOffset } from "@/domain/income-tax/salary-tds";
 import { taxInputSchema, type TaxInput } from "@/domain/income-tax/tax-input";
 import { formatDate } from "@/shared/format/dates";
 import { amountOrZeroSchema, nullableAmountSchema } from "@/shared/forms/field-schemas";
-import type { FormSchema } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 
 import { hraPeriodsFormSchema } from "./hra-form";
 

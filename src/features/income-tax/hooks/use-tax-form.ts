@@ -1,11 +1,11 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useWatch, type FieldPath, type FieldPathValue } from "react-hook-form";
 
 import { useToday } from "@/core/services/use-today";
 import { createEmptyTaxInput, type TaxInput } from "@/domain/income-tax/tax-input";
 import { getDefaultTaxYear } from "@/domain/income-tax/tax-rules";
 import { useRouteProfile, useSavedInput } from "@/features/accounts";
-import { useLiveForm, type FormSchema, type LiveForm } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 
 import { createTaxFormSchema, type TaxFormValues } from "../form/tax-form-schema";
 import { formatTaxValues } from "../form/tax-form-values";
@@ -15,17 +15,12 @@ export function useTaxFormSchema(): FormSchema<TaxFormValues, TaxInput> {
   return useMemo(() => createTaxFormSchema(today), [today]);
 }
 
-/** Holds the route's saved input, or an empty one for the running year and the profile's age. */
-export function useTaxForm(
-  schema: FormSchema<TaxFormValues, TaxInput>,
-): LiveForm<TaxFormValues, TaxInput> {
+/** The route's saved input, or an empty one for the running year and the profile's age. */
+export function useTaxDefaults(): TaxFormValues {
   const today = useToday();
   const { ageBand } = useRouteProfile();
   const savedInput = useSavedInput("INCOME_TAX");
-  const [defaultValues] = useState(() =>
-    formatTaxValues(savedInput ?? createEmptyTaxInput(getDefaultTaxYear(today).fy, ageBand)),
-  );
-  return useLiveForm(schema, defaultValues);
+  return formatTaxValues(savedInput ?? createEmptyTaxInput(getDefaultTaxYear(today).fy, ageBand));
 }
 
 /** The value at `name` in the enclosing tax form. Re-renders only when that value changes. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { useToday } from "@/core/services/use-today";
 import { MONTHS_PER_YEAR } from "@/domain/calendar/dates";
@@ -6,7 +6,6 @@ import type { HraPeriod } from "@/domain/income-tax/hra";
 import { getDefaultTaxYear } from "@/domain/income-tax/tax-rules";
 import { CalculatorFormScreen, useSavedInput } from "@/features/accounts";
 import { Card } from "@/shared/components/card";
-import { useLiveForm } from "@/shared/forms/use-live-form";
 
 import { TaxYearField } from "../components/form/tax-year-field";
 import { HraPeriodList } from "../components/hra/hra-period-list";
@@ -23,14 +22,12 @@ const DEFAULT_PERIOD: HraPeriod = {
 export function HraFormScreen(): ReactElement {
   const today = useToday();
   const savedInput = useSavedInput("HRA");
-  const [defaultValues] = useState(() => {
-    const input = savedInput ?? { fy: getDefaultTaxYear(today).fy, periods: [DEFAULT_PERIOD] };
-    return { ...input, periods: input.periods.map(formatHraPeriodValues) };
-  });
-  const form = useLiveForm(hraFormSchema, defaultValues);
+
+  const input = savedInput ?? { fy: getDefaultTaxYear(today).fy, periods: [DEFAULT_PERIOD] };
+  const defaultValues = { ...input, periods: input.periods.map(formatHraPeriodValues) };
 
   return (
-    <CalculatorFormScreen type="HRA" form={form} schema={hraFormSchema}>
+    <CalculatorFormScreen type="HRA" defaultValues={defaultValues} schema={hraFormSchema}>
       <TaxYearField />
       <Card>
         <HraPeriodList name="periods" isRequired />

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 
 import type { YearMonth } from "@/domain/calendar/dates";
 import { CalculatorFormScreen, useRouteProfile } from "@/features/accounts";
 import { ListCard } from "@/shared/components/card";
+import { Deferred } from "@/shared/components/deferred";
 import { Text } from "@/shared/components/text";
 import { AGE_BAND_LABELS } from "@/shared/format/age-band";
 
@@ -15,40 +15,45 @@ import { OtherIncomeSection } from "../components/form/other-income-section";
 import { SalaryCard } from "../components/form/salary-card";
 import { TaxPaidSection } from "../components/form/tax-paid-section";
 import { TaxYearField } from "../components/form/tax-year-field";
-import { useTaxForm, useTaxFormSchema } from "../hooks/use-tax-form";
+import { useTaxDefaults, useTaxFormSchema, useTaxValue } from "../hooks/use-tax-form";
 
 interface TaxFormScreenProps {
   /** The month whose salary field opens focused. */
   readonly salaryMonth?: YearMonth;
 }
 
-export function TaxFormScreen({ salaryMonth }: TaxFormScreenProps): ReactElement {
+function TaxpayerSummary(): string {
   const profile = useRouteProfile();
+  return `${profile.name} · ${AGE_BAND_LABELS[useTaxValue("ageBand")]}`;
+}
+
+export function TaxFormScreen({ salaryMonth }: TaxFormScreenProps): ReactElement {
   const schema = useTaxFormSchema();
-  const form = useTaxForm(schema);
-  const ageBand = useWatch({ control: form.control, name: "ageBand" });
+  const defaultValues = useTaxDefaults();
 
   return (
     <CalculatorFormScreen
       type="INCOME_TAX"
-      form={form}
+      defaultValues={defaultValues}
       schema={schema}
-      subtitle={`${profile.name} · ${AGE_BAND_LABELS[ageBand]}`}
-      guardsNewDraft
+      subtitle={<TaxpayerSummary />}
+      shouldGuardNewDraft={() => true}
     >
       <TaxYearField />
       <AccountOfferRow />
       <SalaryCard focusedMonth={salaryMonth} />
-      <ListCard>
-        <OtherIncomeSection />
-        <OldDeductionsSection />
-        <NewDeductionsSection />
-        <TaxPaidSection />
-        <AgeSection />
-      </ListCard>
-      <Text variant="caption" color="$textMuted" textAlign="center">
-        For residents of India without business income.
-      </Text>
+      <Deferred>
+        <ListCard>
+          <OtherIncomeSection />
+          <OldDeductionsSection />
+          <NewDeductionsSection />
+          <TaxPaidSection />
+          <AgeSection />
+        </ListCard>
+        <Text variant="caption" color="$textMuted" textAlign="center">
+          For residents of India without business income.
+        </Text>
+      </Deferred>
     </CalculatorFormScreen>
   );
 }

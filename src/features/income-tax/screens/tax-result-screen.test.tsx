@@ -99,7 +99,7 @@ it("says that investing has no effect while the new regime stays cheaper", async
   expect(screen.getByText(/^Investing more won’t lower your tax/)).toBeOnTheScreen();
 });
 
-it("opens PPF with the room left under 80C", async () => {
+it("opens PPF with the unused 80C amount", async () => {
   const { user } = await renderResult({
     yearlySalary: 1_800_000,
     oldDeductions: { c80C: 108_000 },

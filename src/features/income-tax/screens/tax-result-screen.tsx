@@ -4,6 +4,7 @@ import { useToday } from "@/core/services/use-today";
 import type { TaxInput } from "@/domain/income-tax/tax-input";
 import { calculateTaxPlan } from "@/domain/income-tax/tax-plan";
 import { CalculatorResultScreen, useRouteProfile } from "@/features/accounts";
+import { Deferred } from "@/shared/components/deferred";
 
 import { AdvanceTaxCard } from "../components/result/advance-tax-card";
 import { BalanceCard } from "../components/result/balance-card";
@@ -27,10 +28,12 @@ export function TaxResultScreen({ input }: { readonly input: TaxInput }): ReactE
       <RegimeChoiceNotice input={input} plan={plan} />
       <RegimesCard input={input} plan={plan} />
       {plan.otherRebateReading && <RebateReadingNotice {...plan.otherRebateReading} />}
-      <BalanceCard input={input} plan={plan} />
-      <AdvanceTaxCard input={input} plan={plan} />
-      <InvestMoreCard input={input} plan={plan} />
-      <MonthByMonthCard {...plan.accrual} />
+      <Deferred>
+        <BalanceCard input={input} plan={plan} />
+        <AdvanceTaxCard input={input} plan={plan} />
+        <InvestMoreCard input={input} plan={plan} />
+        <MonthByMonthCard {...plan.accrual} />
+      </Deferred>
     </CalculatorResultScreen>
   );
 }

@@ -4,7 +4,7 @@ import type { DefaultValues } from "react-hook-form";
 import type { YearMonth } from "@/domain/calendar/dates";
 import type { LoanIssue } from "@/domain/loans/loan-issue";
 import type { IconName } from "@/shared/components/icon";
-import type { FormSchema } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 import type { Tone } from "@/shared/theme/tones";
 
 export interface EventRow {

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 
 import type { LoanType } from "@/domain/calculator-type";
 import { MAX_LOAN_EVENT_COUNT } from "@/domain/limits";
@@ -9,23 +10,35 @@ import { LoanTermsCard } from "../components/loan-terms-card";
 import { EventSection } from "../events/event-section";
 import { prepaymentDefinition } from "../events/prepayments";
 import { rateChangeDefinition } from "../events/rate-changes";
-import { useLoanForm } from "../hooks/use-loan-form";
-import { loanFormSchema } from "../loan-form-schema";
+import { useLoanDefaults } from "../hooks/use-loan-defaults";
+import { loanFormSchema, type LoanFormValues } from "../loan-form";
+
+function countEvents({ prepayments, rateChanges }: LoanFormValues): number {
+  return prepayments.length + rateChanges.length;
+}
+
+function EventSections(): ReactElement {
+  const canAddRow = useWatch({ compute: countEvents }) < MAX_LOAN_EVENT_COUNT;
+  return (
+    <>
+      <EventSection definition={prepaymentDefinition} canAddRow={canAddRow} />
+      <EventSection definition={rateChangeDefinition} canAddRow={canAddRow} />
+    </>
+  );
+}
 
 export function LoanFormScreen({ type }: { readonly type: LoanType }): ReactElement {
-  const { form, eventCount } = useLoanForm(type);
-  const canAddRow = eventCount < MAX_LOAN_EVENT_COUNT;
+  const defaultValues = useLoanDefaults(type);
   return (
     <CalculatorFormScreen
       type={type}
       title={`${CALCULATORS[type].name} EMI`}
-      form={form}
       schema={loanFormSchema}
-      guardsNewDraft={eventCount > 0}
+      defaultValues={defaultValues}
+      shouldGuardNewDraft={(values) => countEvents(values) > 0}
     >
       <LoanTermsCard type={type} />
-      <EventSection definition={prepaymentDefinition} canAddRow={canAddRow} />
-      <EventSection definition={rateChangeDefinition} canAddRow={canAddRow} />
+      <EventSections />
     </CalculatorFormScreen>
   );
 }

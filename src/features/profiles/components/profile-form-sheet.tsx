@@ -7,10 +7,10 @@ import type { Profile } from "@/domain/accounts/profile";
 import { ageBandSchema } from "@/domain/age-band";
 import { AGE_BAND_OPTIONS } from "@/shared/format/age-band";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import type { FormSchema } from "@/shared/forms/form-schema";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { nameSchema } from "@/shared/forms/name-schema";
 import { TextField } from "@/shared/forms/text-field";
-import type { FormSchema } from "@/shared/forms/use-live-form";
 
 /** Names are unique, because the Save sheet tells profiles apart by name alone. */
 function createProfileFormSchema(

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useToday } from "@/core/services/use-today";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { useParsedField } from "@/shared/forms/use-parsed-field";
 
@@ -17,7 +17,7 @@ export function PassbookSection(): ReactElement {
   const today = useToday();
   const balance = useParsedField("passbookBalance", passbookFormSchema);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Already running?"
       summary={
         balance
@@ -35,6 +35,6 @@ export function PassbookSection(): ReactElement {
         unit="rupees"
       />
       <DateField name="passbookBalance.date" label="Balance as of" maximumDate={today} />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

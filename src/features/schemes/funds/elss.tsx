@@ -8,8 +8,8 @@ import { FUND_RULES } from "@/domain/schemes/funds/fund-input";
 import { Card } from "@/shared/components/card";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { amountOrZeroSchema, createIntegerSchema } from "@/shared/forms/field-schemas";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { useParsedField } from "@/shared/forms/use-parsed-field";
 
@@ -62,7 +62,7 @@ function TaxSavingSection(): ReactElement {
   const slab = describeSlab(useWatch({ name: "slabRate" }));
   const other80C = useParsedField("other80C", amountOrZeroSchema);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Tax saving"
       summary={other80C ? `${slab} · ${formatRupees(other80C)} of 80C used` : slab}
       icon="scale-balance"
@@ -81,7 +81,7 @@ function TaxSavingSection(): ReactElement {
         hint="Each year, by EPF, PPF or insurance"
         unit="rupees"
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }
 

@@ -4,10 +4,10 @@ import { useWatch } from "react-hook-form";
 import type { RateKey } from "@/domain/rates/scheme-rate";
 import { formatPercent } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
 import { rateOrZeroSchema } from "@/shared/forms/field-schemas";
 import type { SliderRange } from "@/shared/forms/field-slider";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { useParsedField } from "@/shared/forms/use-parsed-field";
 
@@ -63,7 +63,7 @@ export function TermFields({ rateKey, yearsSlider = YEARS_SLIDER }: TermFieldsPr
 export function StepUpSection({ amountNoun }: { readonly amountNoun: string }): ReactElement {
   const percent = useParsedField("stepUpPercent", stepUpSchema);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Step-up"
       summary={
         percent ? `${formatPercent(percent)} more every year` : `Raise the ${amountNoun} every year`
@@ -78,14 +78,14 @@ export function StepUpSection({ amountNoun }: { readonly amountNoun: string }): 
         hint="After every 12 months"
         unit="percent"
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }
 
 export function InflationSection(): ReactElement {
   const rate = useParsedField("inflationRate", rateOrZeroSchema);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Today’s money"
       summary={rate ? `Prices rise ${formatPercent(rate)} a year` : "Allow for rising prices"}
       icon="tag-outline"
@@ -93,6 +93,6 @@ export function InflationSection(): ReactElement {
       fieldNames={INFLATION_FIELD_NAMES}
     >
       <PresetRateField rateKey="INFLATION" name="inflationRate" label="Inflation" />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

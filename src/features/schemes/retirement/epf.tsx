@@ -6,13 +6,13 @@ import { isoDateSchema } from "@/domain/calendar/dates";
 import { calculateEpf, EPF_RULES, type EpfResult } from "@/domain/schemes/retirement/epf";
 import { Card } from "@/shared/components/card";
 import { formatAmountText, formatPercent } from "@/shared/format/numbers";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
 import {
   createIntegerSchema,
   createRateOrZeroSchema,
   createRateSchema,
 } from "@/shared/forms/field-schemas";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
@@ -61,7 +61,7 @@ function ContributionsSection(): ReactElement {
   });
   const voluntaryPercent = voluntaryPercentSchema.safeParse(voluntaryText).data ?? 0;
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Contributions"
       summary={describeEmployeeShare({ voluntaryPercent, contributesOnFullWage })}
       icon="chart-pie-outline"
@@ -83,7 +83,7 @@ function ContributionsSection(): ReactElement {
         label="Pension scheme (EPS)"
         hint="Turn off if your passbook shows no pension share"
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }
 

@@ -15,9 +15,9 @@ import {
   formatPercent,
   formatRupees,
 } from "@/shared/format/numbers";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
 import { nullableAmountSchema } from "@/shared/forms/field-schemas";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 import { useParsedField } from "@/shared/forms/use-parsed-field";
@@ -60,7 +60,7 @@ const gratuityFormSchema = z
 function AllowancesSection(): ReactElement {
   const totalPay = useParsedField("totalMonthlyPay", nullableAmountSchema);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Large allowances?"
       summary={
         totalPay ? `Total pay ${formatRupees(totalPay)} a month` : "They can raise your gratuity"
@@ -75,7 +75,7 @@ function AllowancesSection(): ReactElement {
         hint={`At least ${formatPercent(socialSecurityCode.minWagePercentOfTotalPay)} of it counts, from ${formatDate(socialSecurityCode.effectiveDate)}`}
         unit="rupees"
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }
 

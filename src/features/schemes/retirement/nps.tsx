@@ -17,6 +17,7 @@ import { Strong } from "@/shared/components/text";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { buildChoiceOptions } from "@/shared/forms/choice-options";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
 import {
   amountOrZeroSchema,
@@ -24,7 +25,6 @@ import {
   createRateOrZeroSchema,
   createRateSchema,
 } from "@/shared/forms/field-schemas";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
 
@@ -77,7 +77,7 @@ function PensionSection(): ReactElement {
   const input = useParsedInput(npsFormSchema);
   const share = input ? formatPercent(calculateNps(input).annuityPercent, 2) : "Part";
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Pension"
       summary={`${share} of the corpus buys an annuity`}
       icon="hand-coin-outline"
@@ -91,7 +91,7 @@ function PensionSection(): ReactElement {
         unit="percent"
       />
       <PresetRateField rateKey="ANNUITY" name="annuityRate" label="Annuity rate" />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }
 

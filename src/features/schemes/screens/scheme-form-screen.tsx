@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { useToday } from "@/core/services/use-today";
 import { usePresetRates } from "@/core/stores/rate-store";
 import type { SchemeType } from "@/domain/calculator-type";
 import { CalculatorFormScreen, useSavedInput } from "@/features/accounts";
-import { useLiveForm } from "@/shared/forms/use-live-form";
 
 import type { SchemeDefinition } from "../scheme-definition";
 
@@ -22,16 +21,12 @@ export function SchemeFormScreen<Type extends SchemeType, Values extends FieldVa
   const today = useToday();
   const getPresetRate = usePresetRates();
   const savedInput = useSavedInput(type);
-  const [defaultValues] = useState(() =>
-    formatValues(
-      savedInput ?? getDefaults({ today, yearlyAmount, getRate: (key) => getPresetRate(key).rate }),
-      today,
-    ),
-  );
-  const form = useLiveForm(formSchema, defaultValues);
+  const input =
+    savedInput ?? getDefaults({ today, yearlyAmount, getRate: (key) => getPresetRate(key).rate });
+  const defaultValues = formatValues(input, today);
 
   return (
-    <CalculatorFormScreen type={type} form={form} schema={formSchema}>
+    <CalculatorFormScreen type={type} defaultValues={defaultValues} schema={formSchema}>
       <FormFields yearlyAmount={yearlyAmount} />
     </CalculatorFormScreen>
   );

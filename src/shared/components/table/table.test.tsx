@@ -8,13 +8,13 @@ import { Table } from "./table";
 const COLUMNS = ["Year", "Balance"];
 const TEN_ROWS = Array.from({ length: 10 }, (_, index) => ({ cells: [String(index + 1), "₹100"] }));
 
-it("folds a long table to three rows", async () => {
+it("collapses a long table to three rows", async () => {
   await renderThemed(<Table columns={COLUMNS} rows={TEN_ROWS} preview={{ rowNoun: "years" }} />);
 
   expect(screen.getAllByText("₹100")).toHaveLength(3);
 });
 
-it("unfolds every row", async () => {
+it("expands to every row", async () => {
   const user = await renderThemed(
     <Table columns={COLUMNS} rows={TEN_ROWS} preview={{ rowNoun: "years" }} />,
   );

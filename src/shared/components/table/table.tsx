@@ -9,15 +9,15 @@ import { TableHeader } from "./table-header";
 import { calculateTableLayout, type TableRow } from "./table-layout";
 
 const PREVIEW_ROW_COUNT = 3;
-/** A table of up to this many rows is never folded. */
-const MAX_UNFOLDED_ROW_COUNT = 6;
+/** A table of up to this many rows is never collapsed. */
+const MAX_UNCOLLAPSED_ROW_COUNT = 6;
 
 interface TableProps {
   /** Unique titles. The first column names the rows; the others are right-aligned values. */
   readonly columns: readonly string[];
   readonly rows: readonly TableRow[];
   readonly highlightedColumnIndex?: number;
-  /** Folds a long table to three rows from `startIndex`, behind "Show all 17 `rowNoun`". */
+  /** Collapses a long table to three rows from `startIndex`, behind "Show all 17 `rowNoun`". */
   readonly preview?: { readonly rowNoun: string; readonly startIndex?: number };
 }
 
@@ -29,12 +29,12 @@ export function Table({
   preview,
 }: TableProps): ReactElement {
   const { cardContentWidth, fontScale } = useLayout();
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
 
-  const canFold = preview !== undefined && rows.length > MAX_UNFOLDED_ROW_COUNT;
+  const canCollapse = preview !== undefined && rows.length > MAX_UNCOLLAPSED_ROW_COUNT;
   const startIndex = preview?.startIndex ?? 0;
   const visibleRows =
-    canFold && !isUnfolded ? rows.slice(startIndex, startIndex + PREVIEW_ROW_COUNT) : rows;
+    canCollapse && !isExpanded ? rows.slice(startIndex, startIndex + PREVIEW_ROW_COUNT) : rows;
 
   const layout = calculateTableLayout(
     { columns, rows: visibleRows, highlightedColumnIndex },
@@ -53,12 +53,12 @@ export function Table({
           isLast={index === visibleRows.length - 1}
         />
       ))}
-      {canFold && (
+      {canCollapse && (
         <Row paddingTop={10}>
           <LinkButton
-            label={isUnfolded ? "Show fewer" : `Show all ${rows.length} ${preview.rowNoun}`}
-            trailingIcon={isUnfolded ? "chevron-up" : "chevron-down"}
-            onPress={() => setIsUnfolded(!isUnfolded)}
+            label={isExpanded ? "Show fewer" : `Show all ${rows.length} ${preview.rowNoun}`}
+            trailingIcon={isExpanded ? "chevron-up" : "chevron-down"}
+            onPress={() => setIsExpanded(!isExpanded)}
           />
         </Row>
       )}

@@ -4,7 +4,7 @@ import { getFinancialYearEnd } from "@/domain/calendar/financial-year";
 import { AGE_BAND_LABELS, AGE_BAND_OPTIONS } from "@/shared/format/age-band";
 import { formatDate } from "@/shared/format/dates";
 import { ChoiceField } from "@/shared/forms/choice-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 
 import { useTaxValue } from "../../hooks/use-tax-form";
 
@@ -13,7 +13,7 @@ const FIELD_NAMES = ["ageBand"];
 export function AgeSection(): ReactElement {
   const yearEnd = getFinancialYearEnd(useTaxValue("fy"));
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Your age"
       summary={AGE_BAND_LABELS[useTaxValue("ageBand")]}
       icon="account-outline"
@@ -24,6 +24,6 @@ export function AgeSection(): ReactElement {
         label={`Age on ${formatDate(yearEnd)}`}
         options={AGE_BAND_OPTIONS}
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -62,7 +62,7 @@ interface EntryListProps<Entry> {
   /** Numbered in each header: "Period" gives "Period 2". */
   readonly entryTitle: string;
   readonly addLabel: string;
-  /** A sole entry has no header, so it cannot be folded or removed. */
+  /** A sole entry has no header, so it cannot be collapsed or removed. */
   readonly isRequired?: boolean;
   /** Returns the whole array, with the new entry last. */
   readonly appendEntry: (entries: readonly Entry[]) => Entry[];

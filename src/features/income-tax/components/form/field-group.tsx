@@ -11,7 +11,7 @@ interface FieldGroupProps {
   readonly children: ReactNode;
 }
 
-/** Related fields under a small heading, inside a folded section. */
+/** Related fields under a small heading, inside a collapsed section. */
 export function FieldGroup({ title, note, children }: FieldGroupProps): ReactElement {
   return (
     <>

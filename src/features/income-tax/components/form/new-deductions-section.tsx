@@ -7,7 +7,7 @@ import { REGIMES } from "@/domain/income-tax/tax-rule-types";
 import { Divider } from "@/shared/components/stack";
 import { ValueRow } from "@/shared/components/value-row";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
-import { FoldedSection } from "@/shared/forms/folded-section";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 import { useParsedInput } from "@/shared/forms/use-parsed-input";
@@ -58,7 +58,7 @@ export function NewDeductionsSection(): ReactElement {
   const employerNpsText = useTaxValue("employerNps");
   const employerNps = readAmount(employerNpsText);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="New regime deductions"
       summary={employerNps ? `${formatRupees(employerNps)} employer NPS` : "Employer NPS"}
       icon="briefcase-outline"
@@ -75,6 +75,6 @@ export function NewDeductionsSection(): ReactElement {
         standard deduction, which is applied for you.
       </Footnote>
       {employerNpsText !== "" && <EmployerNpsCapFields />}
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -6,7 +6,7 @@ import { isSeniorCitizen } from "@/domain/income-tax/tax-input";
 import { ValueRow } from "@/shared/components/value-row";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
@@ -140,7 +140,7 @@ function OldDeductionFields(): ReactElement {
 
 export function OldDeductionsSection(): ReactElement {
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Old regime deductions"
       summary={useDeductionsSummary()}
       icon="shield-check-outline"
@@ -148,6 +148,6 @@ export function OldDeductionsSection(): ReactElement {
       fieldNames={FIELD_NAMES}
     >
       <OldDeductionFields />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -5,7 +5,7 @@ import { isSeniorCitizen } from "@/domain/income-tax/tax-input";
 import type { EquityGainsRule } from "@/domain/income-tax/tax-rule-types";
 import { formatDate } from "@/shared/format/dates";
 import { formatPercent, formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
-import { FoldedSection } from "@/shared/forms/folded-section";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { NumberField } from "@/shared/forms/number-field";
 
 import { FieldGroup } from "./field-group";
@@ -119,7 +119,7 @@ export function OtherIncomeSection(): ReactElement {
     ...Object.values(useTaxValue("equityGains")),
   ]);
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Other income"
       summary={total > 0 ? `${formatRupees(total)} this year` : "Interest, dividends, gains"}
       icon="cash-plus"
@@ -136,6 +136,6 @@ export function OtherIncomeSection(): ReactElement {
           unit="rupees"
         />
       </FieldGroup>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from "react";
+import { Fragment, memo, useCallback, useDeferredValue, useState, type ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 
 import { MONTHS_PER_YEAR, type YearMonth } from "@/domain/calendar/dates";
@@ -88,7 +88,7 @@ function MonthShortcut({
     return null;
   }
   return (
-    <Row justifyContent="flex-end" paddingTop="$2" paddingBottom="$half">
+    <Row justifyContent="flex-end" paddingVertical="$1">
       {isBlank ? (
         <LinkButton label={`Use ₹${salaryText}`} icon="check" onPress={confirmProjection} />
       ) : (
@@ -120,7 +120,7 @@ export function SalaryMonthFields({
   return (
     <Column gap={6}>
       {months.map((month, monthOffset) => (
-        <Column key={monthOffset}>
+        <Fragment key={monthOffset}>
           <SalaryMonthField
             month={month}
             monthOffset={monthOffset}
@@ -137,7 +137,7 @@ export function SalaryMonthFields({
               salaryText={projectedTexts[monthOffset]}
             />
           )}
-        </Column>
+        </Fragment>
       ))}
       <Footnote>
         Empty months repeat the last month you entered. Joined mid-year? Enter 0 for the months

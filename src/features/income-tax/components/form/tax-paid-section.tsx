@@ -8,8 +8,8 @@ import { useSavedInput } from "@/features/accounts";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 
 import { EntryList } from "./entry-list";
@@ -96,7 +96,7 @@ function PaymentList(): ReactElement {
 export function TaxPaidSection(): ReactElement {
   const statementName = formatSectionName("taxCreditStatement", useSelectedRules());
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="Tax already paid"
       summary={summarizeTaxPaid(useTaxValue("taxPaid"))}
       icon="receipt-text-check-outline"
@@ -116,6 +116,6 @@ export function TaxPaidSection(): ReactElement {
       <FieldGroup title="Advance tax" note="Tax that you paid yourself for this year.">
         <PaymentList />
       </FieldGroup>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -7,8 +7,8 @@ import { Card, ListCard } from "@/shared/components/card";
 import { formatCount } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
 import { buildChoiceOptions } from "@/shared/forms/choice-options";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 import { DateField } from "@/shared/forms/date-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
 import { NumberField } from "@/shared/forms/number-field";
 import { ToggleField } from "@/shared/forms/toggle-field";
 
@@ -43,7 +43,7 @@ function BankOptionsCard(): ReactElement {
   const summary = isCumulative ? `At maturity, compounded ${compounding}` : `Paid ${payout}`;
   return (
     <ListCard>
-      <FoldedSection
+      <CollapsibleSection
         title="Payout and tax-saver"
         summary={isTaxSaver ? `${summary} · Tax-saver` : summary}
         icon="cash-clock"
@@ -59,7 +59,7 @@ function BankOptionsCard(): ReactElement {
           label="Tax-saver FD"
           hint={`Locked for ${taxSaverYears} years, and counts under 80C`}
         />
-      </FoldedSection>
+      </CollapsibleSection>
     </ListCard>
   );
 }

@@ -10,7 +10,7 @@ import {
   type ScheduledDepositInput,
 } from "@/domain/schemes/deposits/deposit-schedule";
 import { formatAmountText } from "@/shared/format/numbers";
-import type { FormSchema } from "@/shared/forms/use-live-form";
+import type { FormSchema } from "@/shared/forms/form-schema";
 
 import { formatPassbookValues, passbookFormSchema } from "../../passbook-form";
 import { createDepositAmountSchema, depositFormSchema, formatDepositValues } from "../deposit-form";

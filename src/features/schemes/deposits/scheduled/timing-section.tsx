@@ -6,7 +6,7 @@ import { getFinancialYear, listFinancialYearMonths } from "@/domain/calendar/fin
 import { getDepositTiming } from "@/domain/schemes/deposits/deposit-schedule";
 import { formatDate, formatShortMonthName } from "@/shared/format/dates";
 import { ChoiceField } from "@/shared/forms/choice-field";
-import { FoldedSection } from "@/shared/forms/folded-section";
+import { CollapsibleSection } from "@/shared/forms/collapsible-section";
 
 import { formatTiming } from "./describe-scheduled";
 import type { ScheduledValues } from "./scheduled-form";
@@ -32,7 +32,7 @@ export function TimingSection({ cutoffDay }: { readonly cutoffDay: number }): Re
   }));
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       title="When you deposit"
       summary={`${formatTiming(timingInput)}\nFirst on ${formatDate(buildDate(firstMonthIndex, day))}`}
       icon="calendar-check-outline"
@@ -53,6 +53,6 @@ export function TimingSection({ cutoffDay }: { readonly cutoffDay: number }): Re
         hint="A deposit after the 5th earns nothing for that month"
         options={DAY_OPTIONS}
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { Icon, type IconName } from "@/shared/components/icon";
 import { IconTile } from "@/shared/components/icon-tile";
@@ -9,26 +9,27 @@ import type { Tone } from "@/shared/theme/tones";
 
 import { useFirstError } from "./form-errors";
 
-interface FoldedSectionProps {
+interface CollapsibleSectionProps {
   readonly title: string;
   /** What the section holds now, or what it is for while it is blank. */
   readonly summary: string;
   readonly icon: IconName;
   readonly tone?: Tone;
-  /** Paths of the fields inside. While folded, their first error shows on the row. */
+  /** Paths of the fields inside. While collapsed, their first error shows on the row. */
   readonly fieldNames: readonly string[];
   readonly children: ReactNode;
 }
 
-// Memoized because validating the form re-renders every error subscriber on each keystroke.
-const Disclosure = memo(function Disclosure({
+/** Optional fields behind a summary row. Place it in a `ListCard`. */
+export function CollapsibleSection({
   title,
   summary,
   icon,
   tone,
-  error,
+  fieldNames,
   children,
-}: FoldedSectionProps & { readonly error?: string }): ReactElement {
+}: CollapsibleSectionProps): ReactElement {
+  const error = useFirstError(fieldNames)?.message;
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -48,9 +49,4 @@ const Disclosure = memo(function Disclosure({
       )}
     </>
   );
-});
-
-/** Optional fields behind a summary row. Place it in a `ListCard`. */
-export function FoldedSection(props: FoldedSectionProps): ReactElement {
-  return <Disclosure {...props} error={useFirstError(props.fieldNames)?.message} />;
 }
