@@ -57,3 +57,16 @@ describe("calculateTaxBalance", () => {
     expect(getBalance(fields)).toMatchObject({ regime: "old", amountToPay: 257_400 });
   });
 });
+
+describe("a July payment for 58,500 of tax and 5,289 of interest", () => {
+  it.each([
+    [60_000, { interestPaid: 1_500, refund: 0 }],
+    [63_790, { interestPaid: 5_289, refund: 0 }],
+    [70_000, { interestPaid: 5_289, refund: 6_210 }],
+  ])("of %d covers the interest before any refund", (amount, expected) => {
+    const taxPaid = { ...buildYearlyTds(292_500), advanceTax: [{ date: "2026-07-20", amount }] };
+    const input = buildTaxInput({ yearlySalary: 2_400_000, depositInterest: 200_000, taxPaid });
+
+    expect(calculateTaxPlan(input, "2026-07-20").balance).toMatchObject(expected);
+  });
+});

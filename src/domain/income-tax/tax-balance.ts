@@ -8,7 +8,7 @@ import { calculateExpectedTds, calculateTaxOnSalary, type ExpectedTds } from "./
 import type { TaxInput } from "./tax-input";
 import type { Regime } from "./tax-rule-types";
 
-/** Amounts to pay and the refund are rounded to ₹10, never negative, and exclude interest. */
+/** Amounts to pay and the refund are rounded to ₹10, and never negative. */
 export interface TaxBalance {
   readonly regime: Regime;
   readonly totalTax: number;
@@ -16,6 +16,9 @@ export interface TaxBalance {
   readonly tdsPaid: number;
   readonly advanceTaxPaid: number;
   readonly totalPaid: number;
+  /** The part of `totalPaid` above `totalTax` that covers 234B and 234C interest. */
+  readonly interestPaid: number;
+  /** Excludes interest. */
   readonly amountToPay: number;
   readonly refund: number;
   readonly expectedTds: ExpectedTds | null;
@@ -58,9 +61,17 @@ export function calculateTaxBalance(
     tdsPaid,
     advanceTaxPaid,
     totalPaid,
+    interestPaid: 0,
     amountToPay: roundToTenRupees(unpaidTax),
     refund: roundToTenRupees(Math.max(0, totalPaid - totalTax)),
     expectedTds,
     amountToPayAfterTds: roundToTenRupees(Math.max(0, unpaidTax - (expectedTds?.total ?? 0))),
   };
+}
+
+/** An excess payment covers `interest` first, and only the rest is a refund. */
+export function deductInterestFromRefund(balance: TaxBalance, interest: number): TaxBalance {
+  const excessPaid = Math.max(0, balance.totalPaid - balance.totalTax);
+  const interestPaid = Math.min(excessPaid, interest);
+  return { ...balance, interestPaid, refund: roundToTenRupees(excessPaid - interestPaid) };
 }

@@ -6,7 +6,7 @@ import { calculateInvestMore, type InvestMore } from "./invest-more";
 import { calculateMonthlyAccrual, type MonthlyAccrual } from "./monthly-accrual";
 import { calculateOtherRebateReading, type RebateReading } from "./rebate-reading";
 import { calculateSwitchingSaving, canChooseOldRegime } from "./regime-choice";
-import { calculateTaxBalance, type TaxBalance } from "./tax-balance";
+import { calculateTaxBalance, deductInterestFromRefund, type TaxBalance } from "./tax-balance";
 import type { TaxInput } from "./tax-input";
 
 /** Everything that follows from one input on one date. */
@@ -25,6 +25,9 @@ export interface TaxPlan {
 export function calculateTaxPlan(input: TaxInput, today: IsoDate): TaxPlan {
   const tax = calculateIncomeTax(input);
   const balance = calculateTaxBalance(input, tax, today);
+  const advanceTax = calculateAdvanceTax(input, balance, today);
+  const interest =
+    advanceTax.status === "LIABLE" ? advanceTax.interest234B + advanceTax.interest234C : 0;
   return {
     tax,
     accrual: calculateMonthlyAccrual(input, tax[tax.cheaperRegime].totalTax),
@@ -32,7 +35,7 @@ export function calculateTaxPlan(input: TaxInput, today: IsoDate): TaxPlan {
     otherRebateReading: calculateOtherRebateReading(input, tax),
     canChooseOldRegime: canChooseOldRegime(input.fy, today),
     switchingSaving: calculateSwitchingSaving(input, tax),
-    balance,
-    advanceTax: calculateAdvanceTax(input, balance, today),
+    balance: balance && deductInterestFromRefund(balance, interest),
+    advanceTax,
   };
 }

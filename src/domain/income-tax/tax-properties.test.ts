@@ -212,7 +212,8 @@ describe("any taxpayer", () => {
       fc.property(taxpayers, dates, (input, today) => {
         const { balance } = calculateTaxPlan(input, today);
         fc.pre(balance !== null);
-        const settledTax = balance.totalPaid + balance.amountToPay - balance.refund;
+        const settledTax =
+          balance.totalPaid - balance.interestPaid + balance.amountToPay - balance.refund;
 
         expect(Math.abs(settledTax - balance.totalTax)).toBeLessThanOrEqual(5);
       }),

@@ -42,6 +42,14 @@ it("shows TDS above the tax as a refund in the hero and the balance", async () =
   expect(screen.getAllByText("₹4,160")).toHaveLength(2);
 });
 
+it("shows the part of an excess payment that covers interest", async () => {
+  const advanceTax = [{ date: "2026-01-05", amount: 126_000 }];
+  await renderResult({ yearlySalary: 75_000, otherIncome: 1_600_000, taxPaid: { advanceTax } });
+
+  expect(screen.getByText("Went towards interest")).toBeOnTheScreen();
+  expect(screen.queryByText("Refund due")).not.toBeOnTheScreen();
+});
+
 it("expects the rest from the employer when TDS is on course", async () => {
   await renderResult({ yearlySalary: 1_800_000, taxPaid: buildTaxPaid(102_000) });
 

@@ -79,8 +79,8 @@ export function BalanceCard({ input, plan: { balance } }: TaxResultProps): React
       </Notice>
     ) : null;
   }
-  const { regime, totalTax, totalPaid, refund, amountToPay, expectedTds } = balance;
-  const isRounded = amountToPay - refund !== totalTax - totalPaid;
+  const { regime, totalTax, totalPaid, interestPaid, refund, amountToPay, expectedTds } = balance;
+  const isRounded = amountToPay - refund !== totalTax + interestPaid - totalPaid;
   return (
     <Card title="Paid so far">
       <ValueRow
@@ -88,6 +88,13 @@ export function BalanceCard({ input, plan: { balance } }: TaxResultProps): React
         value={formatRupees(totalTax)}
       />
       <PaymentRows input={input} balance={balance} />
+      {interestPaid > 0 && (
+        <ValueRow
+          label="Went towards interest"
+          note="On late advance tax"
+          value={formatRupees(interestPaid)}
+        />
+      )}
       <Divider />
       <ValueRow
         {...describeBalance(balance)}
