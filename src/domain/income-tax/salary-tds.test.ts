@@ -1,8 +1,9 @@
 import { buildMonthlySalary, buildTaxInput } from "@test/reference-cases/tax-input-builder";
 
-import { getDefaultTdsMonthOffset } from "./salary-tds";
+import { getDefaultTdsMonthOffset, isTdsMonthAmbiguous } from "./salary-tds";
 import { calculateTaxPlan } from "./tax-plan";
 
+const AUGUST = 4;
 const SEPTEMBER = 5;
 const DECEMBER = 8;
 const JANUARY = 9;
@@ -49,6 +50,55 @@ describe("calculateExpectedTds", () => {
     expect(getExpectedTds(117_000, SEPTEMBER, fields).total).toBe(75_400);
   });
 
+  it("keeps the higher rate after a bonus", () => {
+    const fields = {
+      yearlySalary: 2_400_000,
+      depositInterest: 200_000,
+      oneTimePay: [{ monthOffset: 6, amount: 5_000 }],
+    };
+
+    expect(getExpectedTds(264_810, DECEMBER, fields).total).toBe(87_750);
+  });
+
+  it("adds the tax on a later bonus to the higher rate", () => {
+    const oneTimePay = [{ monthOffset: JANUARY, amount: 50_000 }];
+
+    expect(getExpectedTds(144_300, DECEMBER, { depositInterest: 200_000, oneTimePay }).total).toBe(
+      58_500,
+    );
+  });
+
+  it("is 0 when two employers have deducted nothing through December", () => {
+    const monthlySalary = buildMonthlySalary({ 0: 120_000, 6: 160_000 });
+
+    expect(getExpectedTds(0, DECEMBER, { monthlySalary }).total).toBe(0);
+  });
+
+  it.each([
+    [57_000, 93_800],
+    [56_100, 18_700],
+  ])("assumes a catch-up only from half of the pro-rata tax: %d gives %d", (amount, expected) => {
+    expect(getExpectedTds(amount, DECEMBER).total).toBe(expected);
+  });
+
+  it("assumes a catch-up when nothing was deducted in the first five months", () => {
+    expect(getExpectedTds(0, AUGUST).total).toBe(150_800);
+  });
+
+  it("assumes a catch-up after a raise in the last covered month", () => {
+    const monthlySalary = buildMonthlySalary({ 0: 100_000, [DECEMBER]: 250_000 });
+
+    expect(getExpectedTds(37_700, DECEMBER, { monthlySalary }).total).toBe(113_100);
+  });
+
+  it("assumes a catch-up when only a later bonus makes the salary taxable", () => {
+    const oneTimePay = [{ monthOffset: JANUARY, amount: 600_000 }];
+
+    expect(getExpectedTds(0, DECEMBER, { yearlySalary: 1_200_000, oneTimePay }).total).toBe(
+      150_800,
+    );
+  });
+
   it("is 0 once TDS covers the year's tax", () => {
     expect(getExpectedTds(160_000, DECEMBER).total).toBe(0);
   });
@@ -63,9 +113,21 @@ describe("calculateExpectedTds", () => {
 describe("getDefaultTdsMonthOffset", () => {
   it.each([
     ["2025-04-10", 0],
-    ["2026-01-31", 8],
+    ["2026-01-24", 8],
     ["2027-01-09", 11],
   ])("for 2025-26 on %s is %d", (today, expected) => {
     expect(getDefaultTdsMonthOffset("2025-26", today)).toBe(expected);
+  });
+});
+
+describe("isTdsMonthAmbiguous", () => {
+  it.each([
+    ["2026-04-30", false],
+    ["2026-12-24", false],
+    ["2026-12-25", true],
+    ["2027-03-31", true],
+    ["2027-04-30", false],
+  ])("for 2026-27 on %s is %s", (today, expected) => {
+    expect(isTdsMonthAmbiguous("2026-27", today)).toBe(expected);
   });
 });

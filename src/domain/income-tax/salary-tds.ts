@@ -1,4 +1,7 @@
 import {
+  countDaysInMonth,
+  getDayOfMonth,
+  getMonthIndex,
   getYearMonth,
   MONTHS_PER_YEAR,
   type IsoDate,
@@ -9,9 +12,17 @@ import { roundToRupee } from "@/domain/money/rounding";
 import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import { calculateIncomeTax } from "./income-tax";
-import { getMonthOffset, listPayMonths, type PayMonth } from "./salary";
+import { getMonthOffset, listPayMonths, projectMonthlySalary, type PayMonth } from "./salary";
 import { createEmptyTaxInput, type TaxInput } from "./tax-input";
 import type { Regime } from "./tax-rule-types";
+
+/** The last days of a month, in which its payslip may or may not have arrived. */
+const PAYSLIP_WINDOW_DAYS = 7;
+/** With fewer months of pay, low TDS may come from a payroll that starts deducting late. */
+const MIN_MONTHS_FOR_UNDER_DEDUCTION = 6;
+const MIN_TDS_TO_PRO_RATA_RATIO = 0.5;
+
+type SalaryTds = NonNullable<TaxInput["taxPaid"]["salaryTds"]>;
 
 /** What the employer is expected to deduct after the month that the entered TDS runs through. */
 export interface ExpectedTds {
@@ -29,6 +40,15 @@ export function getDefaultTdsMonthOffset(fy: FinancialYear, today: IsoDate): num
   return Math.min(Math.max(getMonthOffset(fy, today) - 1, 0), MONTHS_PER_YEAR - 1);
 }
 
+/** Whether a TDS total entered on `today` could run through either of two months of `fy`. */
+export function isTdsMonthAmbiguous(fy: FinancialYear, today: IsoDate): boolean {
+  const monthOffset = getMonthOffset(fy, today);
+  const remainingDayCount = countDaysInMonth(getMonthIndex(today)) - getDayOfMonth(today);
+  return (
+    monthOffset > 0 && monthOffset < MONTHS_PER_YEAR && remainingDayCount < PAYSLIP_WINDOW_DAYS
+  );
+}
+
 /** Section 192: by March an employer must have deducted the whole tax on the salary. */
 export function calculateTaxOnSalary(input: TaxInput, regime: Regime): number {
   const salaryOnlyInput = {
@@ -42,20 +62,65 @@ export function calculateTaxOnSalary(input: TaxInput, regime: Regime): number {
   return calculateIncomeTax(salaryOnlyInput)[regime].totalTax;
 }
 
+function listOneTimePayThrough(input: TaxInput, monthOffset: number): TaxInput["oneTimePay"] {
+  return input.oneTimePay.filter((pay) => pay.monthOffset <= monthOffset);
+}
+
+/** A twelfth of the tax on the pay known in `monthOffset`, which excludes later raises and bonuses. */
+function calculateProRataTax(input: TaxInput, regime: Regime, monthOffset: number): number {
+  const monthlySalary = projectMonthlySalary(input.monthlySalary).map((salary, offset) =>
+    offset <= monthOffset ? salary : null,
+  );
+  const oneTimePay = listOneTimePayThrough(input, monthOffset);
+  return calculateTaxOnSalary({ ...input, monthlySalary, oneTimePay }, regime) / MONTHS_PER_YEAR;
+}
+
+/** Whether `salaryTds` is too low to expect that the employer catches up by March. */
+function isUnderDeducted(input: TaxInput, regime: Regime, salaryTds: SalaryTds): boolean {
+  const paidMonthOffsets = listPayMonths(input)
+    .slice(0, salaryTds.throughMonthOffset + 1)
+    .flatMap(({ amount }, offset) => (amount > 0 ? [offset] : []));
+  if (paidMonthOffsets.length < MIN_MONTHS_FOR_UNDER_DEDUCTION) {
+    return false;
+  }
+  const proRataTax = paidMonthOffsets.reduce(
+    (total, offset) => total + calculateProRataTax(input, regime, offset),
+    0,
+  );
+  return salaryTds.amount < MIN_TDS_TO_PRO_RATA_RATIO * proRataTax;
+}
+
+function sumRegularPay(months: readonly PayMonth[]): number {
+  return months.reduce((total, { amount, oneTimePay }) => total + amount - oneTimePay, 0);
+}
+
 /**
- * TDS on `laterMonths` at the same share of pay as so far. It exceeds the tax on salary when other
- * income was declared to the employer. TDS on one-time pay distorts that share, so it gives 0.
+ * TDS on later regular pay at the same share as so far, without the tax on one-time pay. It exceeds
+ * the tax on salary when other income was declared to the employer.
  */
-function extrapolateTds(
-  tdsSoFar: number,
-  coveredMonths: readonly PayMonth[],
-  laterMonths: readonly PayMonth[],
-): number {
-  const paySoFar = sumAmounts(coveredMonths);
-  if (paySoFar === 0 || coveredMonths.some((month) => month.oneTimePay > 0)) {
+function extrapolateRegularTds(input: TaxInput, regime: Regime, salaryTds: SalaryTds): number {
+  const payMonths = listPayMonths(input);
+  const paySoFar = sumRegularPay(payMonths.slice(0, salaryTds.throughMonthOffset + 1));
+  if (paySoFar === 0) {
     return 0;
   }
-  return (tdsSoFar / paySoFar) * sumAmounts(laterMonths);
+  const oneTimePay = listOneTimePayThrough(input, salaryTds.throughMonthOffset);
+  const oneTimeTax =
+    calculateIncomeTax({ ...input, oneTimePay })[regime].totalTax -
+    calculateIncomeTax({ ...input, oneTimePay: [] })[regime].totalTax;
+  const regularTds = Math.max(0, salaryTds.amount - oneTimeTax);
+  return (regularTds / paySoFar) * (sumRegularPay(payMonths) - paySoFar);
+}
+
+function estimateLaterTds(input: TaxInput, regime: Regime, salaryTds: SalaryTds): number {
+  const regularTds = extrapolateRegularTds(input, regime, salaryTds);
+  if (isUnderDeducted(input, regime, salaryTds)) {
+    return regularTds;
+  }
+  const taxOnSalary = calculateTaxOnSalary(input, regime);
+  const oneTimePay = listOneTimePayThrough(input, salaryTds.throughMonthOffset);
+  const laterOneTimeTax = taxOnSalary - calculateTaxOnSalary({ ...input, oneTimePay }, regime);
+  return Math.max(taxOnSalary - salaryTds.amount, regularTds + laterOneTimeTax);
 }
 
 /** At most `taxAfterTds`. Null when salary TDS is unknown or no month with pay follows it. */
@@ -69,17 +134,15 @@ export function calculateExpectedTds(
   if (salaryTds === null) {
     return null;
   }
-  const payMonths = listPayMonths(input);
-  const coveredMonths = payMonths.slice(0, salaryTds.throughMonthOffset + 1);
-  const laterMonths = payMonths.slice(coveredMonths.length).filter((month) => month.amount > 0);
+  const laterMonths = listPayMonths(input)
+    .slice(salaryTds.throughMonthOffset + 1)
+    .filter((month) => month.amount > 0);
   if (laterMonths.length === 0) {
     return null;
   }
 
-  const requiredTds = calculateTaxOnSalary(input, regime) - salaryTds.amount;
-  const extrapolatedTds = extrapolateTds(salaryTds.amount, coveredMonths, laterMonths);
   const maxTds = Math.min(taxAfterTds, sumAmounts(laterMonths));
-  const total = roundToRupee(Math.min(Math.max(requiredTds, extrapolatedTds), maxTds));
+  const total = roundToRupee(Math.min(estimateLaterTds(input, regime, salaryTds), maxTds));
   const months = laterMonths.map(({ month }) => month);
   const currentMonth = getYearMonth(today);
   return {

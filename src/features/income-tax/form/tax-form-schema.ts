@@ -3,7 +3,7 @@ import { z } from "zod";
 import { isoDateSchema, type IsoDate } from "@/domain/calendar/dates";
 import { getFinancialYearStart } from "@/domain/calendar/financial-year";
 import { spreadYearlySalary } from "@/domain/income-tax/salary";
-import { getDefaultTdsMonthOffset } from "@/domain/income-tax/salary-tds";
+import { getDefaultTdsMonthOffset, isTdsMonthAmbiguous } from "@/domain/income-tax/salary-tds";
 import { taxInputSchema, type TaxInput } from "@/domain/income-tax/tax-input";
 import { formatDate } from "@/shared/format/dates";
 import { amountOrZeroSchema, nullableAmountSchema } from "@/shared/forms/field-schemas";
@@ -71,6 +71,12 @@ function hasAmount<Entry extends { amount: number | null }>(
   return entry.amount !== null;
 }
 
+function isTdsMonthKnown({ fy, taxPaid }: z.output<typeof fieldsSchema>, today: IsoDate): boolean {
+  return (
+    taxPaid.salaryTds === null || taxPaid.tdsMonthOffset !== null || !isTdsMonthAmbiguous(fy, today)
+  );
+}
+
 function buildTaxInput(
   { yearlySalary, taxPaid, ...fields }: z.output<typeof fieldsSchema>,
   today: IsoDate,
@@ -92,6 +98,11 @@ function buildTaxInput(
 export function createTaxFormSchema(today: IsoDate): FormSchema<TaxFormValues, TaxInput> {
   return z
     .transform(clearHiddenFields)
-    .pipe(fieldsSchema)
+    .pipe(
+      fieldsSchema.refine((fields) => isTdsMonthKnown(fields, today), {
+        path: ["taxPaid", "tdsMonthOffset"],
+        error: "Choose the last payslip that this TDS includes",
+      }),
+    )
     .transform((fields) => buildTaxInput(fields, today));
 }

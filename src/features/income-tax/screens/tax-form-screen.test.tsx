@@ -146,3 +146,31 @@ describe("with salary TDS saved through September", () => {
     expect(screen.getByLabelText("Up to the payslip of, Nov 2026")).toBeOnTheScreen();
   });
 });
+
+describe("with salary TDS typed in the last week of a month", () => {
+  const MONTH_ERROR = "Choose the last payslip that this TDS includes";
+
+  async function submitTds() {
+    const user = await renderNewForm(createFakeServices({ now: "2026-12-31T10:00" }));
+    await pressButton(user, /^Tax already paid/);
+    await replaceText(user, "TDS on salary", "30000");
+    await pressButton(user, "Calculate");
+    return user;
+  }
+
+  it("asks for the payslip month", async () => {
+    await submitTds();
+
+    expect(screen.getByText(MONTH_ERROR)).toBeOnTheScreen();
+  });
+
+  it("calculates with the selected month", async () => {
+    const user = await submitTds();
+    await pressButton(user, "Up to the payslip of, Choose");
+    await selectOption(user, "Dec");
+
+    await pressButton(user, "Calculate");
+
+    expect(screen.getByText("TDS on salary to December")).toBeOnTheScreen();
+  });
+});

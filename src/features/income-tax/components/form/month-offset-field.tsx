@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
 
 import type { YearMonth } from "@/domain/calendar/dates";
 import { listFinancialYearMonths } from "@/domain/calendar/financial-year";
@@ -7,12 +6,15 @@ import { formatMonth } from "@/shared/format/dates";
 import type { FieldProps } from "@/shared/forms/field-row";
 import { MonthSheet } from "@/shared/forms/month-sheet";
 import { PickerRow } from "@/shared/forms/picker-row";
+import { useField } from "@/shared/forms/use-field";
 
 import { useSelectedRules } from "../../hooks/use-selected-rules";
 
 interface MonthOffsetFieldProps extends FieldProps {
   /** Shown while the form value is null. */
   readonly defaultOffset?: number;
+  /** Shows a prompt in the closed field instead of `defaultOffset`. */
+  readonly requiresSelection?: boolean;
 }
 
 /** A month of the selected year. The form value is its offset from April. */
@@ -21,15 +23,16 @@ export function MonthOffsetField({
   label,
   hint,
   defaultOffset = 0,
+  requiresSelection = false,
 }: MonthOffsetFieldProps): ReactElement {
-  const { field } = useController({ name });
+  const { value, error, setValue } = useField<number | null>(name, label);
   const [isOpen, setIsOpen] = useState(false);
   const months = listFinancialYearMonths(useSelectedRules().fy);
-  const selectedMonth = months[field.value ?? defaultOffset];
+  const selectedMonth = months[value ?? defaultOffset];
 
   function selectMonth(month: YearMonth): void {
     setIsOpen(false);
-    field.onChange(months.indexOf(month));
+    setValue(months.indexOf(month));
   }
 
   return (
@@ -37,7 +40,8 @@ export function MonthOffsetField({
       <PickerRow
         label={label}
         hint={hint}
-        valueText={formatMonth(selectedMonth)}
+        valueText={requiresSelection && value === null ? "Choose" : formatMonth(selectedMonth)}
+        error={error}
         onOpen={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -3,7 +3,7 @@ import { useFormContext } from "react-hook-form";
 
 import { useToday } from "@/core/services/use-today";
 import { getFinancialYearStart } from "@/domain/calendar/financial-year";
-import { getDefaultTdsMonthOffset } from "@/domain/income-tax/salary-tds";
+import { getDefaultTdsMonthOffset, isTdsMonthAmbiguous } from "@/domain/income-tax/salary-tds";
 import { useSavedInput } from "@/features/accounts";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
@@ -43,7 +43,8 @@ function summarizeTaxPaid({ salaryTds, otherTds, advanceTax }: TaxPaidValues): s
 
 function SalaryTdsFields(): ReactElement {
   const { getValues, setValue } = useFormContext<TaxFormValues>();
-  const defaultOffset = getDefaultTdsMonthOffset(useTaxValue("fy"), useToday());
+  const fy = useTaxValue("fy");
+  const today = useToday();
   const savedOffset = useSavedInput("INCOME_TAX")?.taxPaid.salaryTds?.throughMonthOffset;
 
   // A new amount comes from the latest payslip, unless the user has just selected another month.
@@ -65,7 +66,8 @@ function SalaryTdsFields(): ReactElement {
       <MonthOffsetField
         name="taxPaid.tdsMonthOffset"
         label="Up to the payslip of"
-        defaultOffset={defaultOffset}
+        defaultOffset={getDefaultTdsMonthOffset(fy, today)}
+        requiresSelection={isTdsMonthAmbiguous(fy, today)}
       />
     </>
   );
