@@ -64,6 +64,12 @@ describe("instalments", () => {
 
     expect(instalments.map(({ amountToPay }) => amountToPay)).toEqual([0, 0, 25_000, 50_000]);
   });
+
+  it("round the amount to pay to ₹10", () => {
+    const { instalments } = getSchedule([{ date: "2025-12-01", amount: 74_997 }]);
+
+    expect(instalments.map(({ amountToPay }) => amountToPay)).toEqual([0, 0, 0, 25_000]);
+  });
 });
 
 describe("section 234C interest", () => {

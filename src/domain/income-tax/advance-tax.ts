@@ -1,5 +1,5 @@
 import type { IsoDate } from "@/domain/calendar/dates";
-import { roundToRupee } from "@/domain/money/rounding";
+import { roundToRupee, roundToTenRupees } from "@/domain/money/rounding";
 import { sumAmounts } from "@/domain/money/sum-amounts";
 
 import {
@@ -22,7 +22,7 @@ export interface AdvanceTaxInstalment {
   readonly cumulativePercent: number;
   readonly cumulativeDue: number;
   readonly paidOnTime: number;
-  /** `cumulativeDue` less every payment, late ones included. */
+  /** `cumulativeDue` less every payment, late ones included, rounded to ₹10. */
   readonly amountToPay: number;
   /** Section 234C. 0 until the instalment is past. */
   readonly interest: number;
@@ -66,7 +66,7 @@ function listInstalments(
       cumulativePercent: instalment.cumulativePercent,
       cumulativeDue,
       paidOnTime,
-      amountToPay: Math.max(0, cumulativeDue - sumAmounts(payments)),
+      amountToPay: roundToTenRupees(Math.max(0, cumulativeDue - sumAmounts(payments))),
       interest: isPast ? calculateInterest234C(liability, paidOnTime, instalment, rule) : 0,
     };
   });

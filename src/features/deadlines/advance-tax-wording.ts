@@ -2,6 +2,7 @@ import type { FinancialYear } from "@/domain/calendar/financial-year";
 import type { AdvanceTax, AdvanceTaxInstalment } from "@/domain/income-tax/advance-tax";
 import type { Deadline } from "@/domain/income-tax/deadlines";
 import { getTaxRules } from "@/domain/income-tax/tax-rules";
+import { roundToTenRupees } from "@/domain/money/rounding";
 import { formatRupees } from "@/shared/format/numbers";
 
 interface Explanation {
@@ -62,5 +63,5 @@ export function describeInstalmentStatus(instalment: AdvanceTaxInstalment): stri
   if (amountToPay > 0) {
     return `${formatRupees(amountToPay)} ${isPast ? "overdue" : "to pay"}`;
   }
-  return isPast && paidOnTime < cumulativeDue ? "Paid late" : "Paid";
+  return isPast && roundToTenRupees(cumulativeDue - paidOnTime) > 0 ? "Paid late" : "Paid";
 }
