@@ -5,6 +5,11 @@ import type { PassbookBalance } from "@/domain/schemes/passbook-balance";
 import { formatAmountText } from "@/shared/format/numbers";
 import { nullableAmountSchema } from "@/shared/forms/field-schemas";
 
+interface PassbookInput {
+  readonly startDate: IsoDate;
+  readonly passbookBalance: PassbookBalance | null;
+}
+
 /** A blank amount parses to `null`: a new account. */
 export const passbookFormSchema = z
   .object({ amount: nullableAmountSchema, date: isoDateSchema })
@@ -17,12 +22,14 @@ export function formatPassbookValues(
   return { amount: formatAmountText(balance?.amount ?? null), date: balance?.date ?? today };
 }
 
+/** False when `startDate` was left at its default of today beside a passbook balance. */
+export function isOpenedBeforePassbook({ startDate, passbookBalance }: PassbookInput): boolean {
+  return passbookBalance === null || startDate < passbookBalance.date;
+}
+
 /** A `superRefine` check that the balance is not dated before the account starts. */
 export function checkPassbookDate(
-  {
-    startDate,
-    passbookBalance,
-  }: { readonly startDate: IsoDate; readonly passbookBalance: PassbookBalance | null },
+  { startDate, passbookBalance }: PassbookInput,
   context: z.RefinementCtx,
 ): void {
   if (passbookBalance && passbookBalance.date < startDate) {

@@ -4,6 +4,7 @@ import { buildDate, getCalendarMonth, getDayOfMonth, getMonthIndex } from "@/dom
 import { INTERVAL_MONTHS } from "@/domain/calendar/frequency";
 import { passbookBalanceSchema } from "@/domain/schemes/passbook-balance";
 
+import { getPeriodEndIndex } from "./accrual-calendar";
 import { depositInputSchema } from "./deposit-input";
 
 /** The fields that PPF and SSY share. */
@@ -14,7 +15,7 @@ export const scheduledDepositInputSchema = depositInputSchema.extend({
   /** 1 for January to 12 for December. Ignored if `frequency` is `MONTHLY`. */
   depositCalendarMonth: z.number(),
   isDepositByFifth: z.boolean(),
-  /** `true` runs to the legal maturity of an account opened on `startDate`. */
+  /** `true` makes the first deposit on `startDate`, and runs to the legal maturity. */
   isExistingAccount: z.boolean(),
   passbookBalance: passbookBalanceSchema.nullable(),
 });
@@ -23,12 +24,14 @@ export type ScheduledDepositInput = z.infer<typeof scheduledDepositInputSchema>;
 
 export type DepositTimingInput = Pick<
   ScheduledDepositInput,
-  "startDate" | "frequency" | "depositCalendarMonth" | "isDepositByFifth"
+  "startDate" | "frequency" | "depositCalendarMonth" | "isDepositByFifth" | "isExistingAccount"
 >;
 
-/** Deposits fall on `day` of every `intervalMonths`-th month, from `firstMonthIndex`. */
+/** Later deposits fall on `day` of every `intervalMonths`-th month, from `secondMonthIndex`. */
 interface DepositTiming {
   readonly firstMonthIndex: number;
+  readonly firstDay: number;
+  readonly secondMonthIndex: number;
   readonly intervalMonths: number;
   readonly day: number;
 }
@@ -43,7 +46,8 @@ export interface DepositSchedule extends DepositTiming {
 
 /**
  * Deposits fall on `startDate`'s day of the month, moved to the chosen side of `cutoffDay`. The
- * first one is the earliest such date on or after `startDate`.
+ * first one is the earliest such date on or after `startDate`. An existing account instead makes
+ * the deposit of its opening month or financial year on `startDate`.
  */
 export function getDepositTiming(input: DepositTimingInput, cutoffDay: number): DepositTiming {
   const { startDate, frequency, depositCalendarMonth, isDepositByFifth } = input;
@@ -54,22 +58,40 @@ export function getDepositTiming(input: DepositTimingInput, cutoffDay: number): 
     frequency === "YEARLY" ? depositCalendarMonth - getCalendarMonth(startDate) : 0;
   const monthIndex = getMonthIndex(startDate) + monthOffset;
   const isBeforeStart = buildDate(monthIndex, day) < startDate;
-  return {
-    firstMonthIndex: monthIndex + (isBeforeStart ? intervalMonths : 0),
+  const nextMonthIndex = monthIndex + (isBeforeStart ? intervalMonths : 0);
+  const timing = {
+    firstMonthIndex: nextMonthIndex,
+    firstDay: day,
+    secondMonthIndex: nextMonthIndex + intervalMonths,
     intervalMonths,
     day,
   };
+  if (!input.isExistingAccount) {
+    return timing;
+  }
+  const startMonthIndex = getMonthIndex(startDate);
+  const isInOpeningPeriod = nextMonthIndex <= getPeriodEndIndex(startMonthIndex, intervalMonths);
+  return {
+    ...timing,
+    firstMonthIndex: startMonthIndex,
+    firstDay: startDay,
+    secondMonthIndex: isInOpeningPeriod ? timing.secondMonthIndex : nextMonthIndex,
+  };
+}
+
+export function getDepositDay(timing: DepositTiming, monthIndex: number): number {
+  return monthIndex === timing.firstMonthIndex ? timing.firstDay : timing.day;
 }
 
 /** 0 in a month without a deposit. */
 export function getDepositInMonth(schedule: DepositSchedule, monthIndex: number): number {
-  const elapsedMonths = monthIndex - schedule.firstMonthIndex;
-  if (
-    elapsedMonths < 0 ||
-    elapsedMonths % schedule.intervalMonths !== 0 ||
-    monthIndex > schedule.lastMonthIndex
-  ) {
-    return 0;
+  if (monthIndex === schedule.firstMonthIndex) {
+    return schedule.amount + (schedule.initialAmount ?? 0);
   }
-  return elapsedMonths === 0 ? schedule.amount + (schedule.initialAmount ?? 0) : schedule.amount;
+  const elapsedMonths = monthIndex - schedule.secondMonthIndex;
+  const hasDeposit =
+    elapsedMonths >= 0 &&
+    elapsedMonths % schedule.intervalMonths === 0 &&
+    monthIndex <= schedule.lastMonthIndex;
+  return hasDeposit ? schedule.amount : 0;
 }

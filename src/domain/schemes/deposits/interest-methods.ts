@@ -21,6 +21,7 @@ export interface InterestMethod {
     monthIndex: number,
     balanceBefore: number,
     balanceAfter: number,
+    depositDay: number,
   ) => number;
 }
 
@@ -69,19 +70,17 @@ export function createDailyBalanceMethod({
  */
 export function createLowestBalanceMethod(
   { startDate, endDate, annualRate }: InterestTerms,
-  depositDay: number,
   { cutoffDay, isCreditRounded, minBalance = 0 }: LowestBalanceRule,
 ): InterestMethod {
   const monthlyRate = getNominalMonthlyRate(annualRate);
-  const isDepositByCutoff = depositDay <= cutoffDay;
   const endMonthIndex = getMonthIndex(endDate);
   const firstMonthIndex = getMonthIndex(startDate) + (getDayOfMonth(startDate) > cutoffDay ? 1 : 0);
   const lastMonthIndex = endMonthIndex - (endDate < buildMonthEnd(endMonthIndex) ? 1 : 0);
   return {
     creditIntervalMonths: MONTHS_PER_YEAR,
     isCreditRounded,
-    calculateInterest: (monthIndex, balanceBefore, balanceAfter) => {
-      const lowestBalance = isDepositByCutoff ? balanceAfter : balanceBefore;
+    calculateInterest: (monthIndex, balanceBefore, balanceAfter, depositDay) => {
+      const lowestBalance = depositDay <= cutoffDay ? balanceAfter : balanceBefore;
       const isOpen = monthIndex >= firstMonthIndex && monthIndex <= lastMonthIndex;
       return isOpen && lowestBalance >= minBalance ? lowestBalance * monthlyRate : 0;
     },

@@ -82,6 +82,24 @@ describe("an existing PPF account", () => {
     expect(calculatePpf(EXISTING)).toMatchObject({ endDate: "2036-03-31", totalPaidIn: 2_400_000 });
   });
 
+  it.each([
+    [{ startDate: "2026-04-10" }, ["2026-04-10", "2027-04-05"]],
+    [{ startDate: "2026-01-20" }, ["2026-01-20", "2026-04-05"]],
+    [{ startDate: "2026-04-10", depositCalendarMonth: 3 }, ["2026-04-10", "2028-03-05"]],
+    [{ startDate: "2026-04-10", frequency: "MONTHLY" }, ["2026-04-10", "2026-05-05"]],
+  ])("with %j deposits on startDate, then in the next period", (overrides, expectedDates) => {
+    const { entries } = buildPpfLedger({ ...EXISTING, ...overrides });
+    const deposits = entries.filter(({ contribution }) => contribution > 0);
+
+    expect(deposits.slice(0, 2).map(({ date }) => date)).toEqual(expectedDates);
+  });
+
+  it("earns for April on an opening deposit by the 5th, whatever the later deposit day", () => {
+    const ledger = buildPpfLedger({ ...EXISTING, isDepositByFifth: false });
+
+    expect(groupByFinancialYear(ledger)[0].interest).toBeCloseTo(10_650, 6);
+  });
+
   it("credits the whole year's interest after a mid-year passbook date", () => {
     const passbookBalance = { amount: 1_000_000, date: "2027-01-09" };
 

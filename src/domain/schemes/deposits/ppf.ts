@@ -57,7 +57,7 @@ export function buildPpfLedger(input: PpfInput): Ledger {
     lastMonthIndex: lastTermMonthIndex - yearsWithoutDeposits * MONTHS_PER_YEAR,
     amount: input.deposit,
   };
-  const method = createLowestBalanceMethod({ startDate, endDate, annualRate }, timing.day, RULES);
+  const method = createLowestBalanceMethod({ startDate, endDate, annualRate }, RULES);
   return buildRunningLedger({ startDate, endDate, schedule, method }, input.passbookBalance);
 }
 

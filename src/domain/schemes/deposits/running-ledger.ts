@@ -4,7 +4,7 @@ import { roundToRupee } from "@/domain/money/rounding";
 import { buildMaturedLedger, type PassbookBalance } from "@/domain/schemes/passbook-balance";
 
 import { getPeriodEndIndex, getPeriodStartIndex } from "./accrual-calendar";
-import { getDepositInMonth, type DepositSchedule } from "./deposit-schedule";
+import { getDepositDay, getDepositInMonth, type DepositSchedule } from "./deposit-schedule";
 import type { InterestMethod } from "./interest-methods";
 import { LedgerBuilder } from "./ledger-builder";
 
@@ -38,13 +38,14 @@ function buildEntries(
 
   for (let monthIndex = firstMonthIndex; monthIndex <= endMonthIndex; monthIndex += 1) {
     const deposit = getDepositInMonth(schedule, monthIndex);
+    const depositDay = getDepositDay(schedule, monthIndex);
     const balanceBefore = builder.balance > 0 ? builder.balance : 0;
     const balanceAfter = builder.balance + deposit;
     if (balanceAfter > 0) {
-      accruedInterest += calculateInterest(monthIndex, balanceBefore, balanceAfter);
+      accruedInterest += calculateInterest(monthIndex, balanceBefore, balanceAfter, depositDay);
     }
     if (deposit > 0) {
-      const depositDate = buildDate(monthIndex, schedule.day);
+      const depositDate = buildDate(monthIndex, depositDay);
       // On a shared date `groupByTermYear` needs the interest before the contribution.
       if (monthIndex === creditMonthIndex && depositDate === buildMonthEnd(monthIndex)) {
         creditInterest(depositDate);
@@ -81,7 +82,7 @@ function buildEntriesAfterPassbook(
   );
   let openingBalance = passbook.amount;
   for (let monthIndex = firstMonthIndex; monthIndex <= passbookMonthIndex; monthIndex += 1) {
-    if (buildDate(monthIndex, schedule.day) <= passbook.date) {
+    if (buildDate(monthIndex, getDepositDay(schedule, monthIndex)) <= passbook.date) {
       openingBalance -= getDepositInMonth(schedule, monthIndex);
     }
   }
@@ -95,9 +96,9 @@ export function buildRunningLedger(
   passbook: PassbookBalance | null,
 ): Ledger {
   if (passbook === null) {
-    const { firstMonthIndex, day } = account.schedule;
+    const { firstMonthIndex, firstDay } = account.schedule;
     return {
-      openingDate: buildDate(firstMonthIndex, day),
+      openingDate: buildDate(firstMonthIndex, firstDay),
       openingBalance: 0,
       entries: buildEntries(account, firstMonthIndex, 0),
     };

@@ -36,15 +36,18 @@ function createInterestMethod(
   const terms = { startDate, endDate, annualRate };
   return provider === "BANK"
     ? createDailyBalanceMethod(terms)
-    : createLowestBalanceMethod(terms, getDayOfMonth(startDate), DEPOSIT_RULES.savings.postOffice);
+    : createLowestBalanceMethod(terms, DEPOSIT_RULES.savings.postOffice);
 }
 
-export function buildSavingsLedger(input: SavingsInput): Ledger {
+/** A `monthCount` above `tenureMonths` continues the interest, without further deposits. */
+export function buildSavingsLedger(input: SavingsInput, monthCount = input.tenureMonths): Ledger {
   const { startDate, tenureMonths } = input;
-  const endDate = addMonths(startDate, tenureMonths);
+  const endDate = addMonths(startDate, monthCount);
   const firstMonthIndex = getMonthIndex(startDate);
   const schedule = {
     firstMonthIndex,
+    firstDay: getDayOfMonth(startDate),
+    secondMonthIndex: firstMonthIndex + 1,
     lastMonthIndex: firstMonthIndex + tenureMonths - 1,
     intervalMonths: 1,
     day: getDayOfMonth(startDate),

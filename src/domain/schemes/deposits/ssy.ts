@@ -42,7 +42,7 @@ export function buildSsyLedger(input: SsyInput): Ledger {
     lastMonthIndex: timing.firstMonthIndex + RULES.depositYears * MONTHS_PER_YEAR - 1,
     amount: input.deposit,
   };
-  const method = createLowestBalanceMethod({ startDate, endDate, annualRate }, timing.day, RULES);
+  const method = createLowestBalanceMethod({ startDate, endDate, annualRate }, RULES);
   return buildRunningLedger({ startDate, endDate, schedule, method }, input.passbookBalance);
 }
 

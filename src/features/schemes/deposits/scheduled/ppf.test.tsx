@@ -54,6 +54,14 @@ it("runs to the legal maturity from a start date in an earlier financial year", 
   expect(screen.getByText("Matures 31 Mar 2036")).toBeOnTheScreen();
 });
 
+it("makes the first deposit on a past start date of this financial year", async () => {
+  const user = await renderCalculator("PPF");
+
+  await selectDate(user, "Start date", "2026-04-10");
+
+  expect(screen.getByText(/First on 10 Apr 2026/)).toBeOnTheScreen();
+});
+
 it("converts the maximum deposit when the frequency changes", async () => {
   const user = await renderCalculator("PPF");
 

@@ -3,7 +3,6 @@ import { useFormContext, useWatch } from "react-hook-form";
 
 import { useToday } from "@/core/services/use-today";
 import type { IsoDate } from "@/domain/calendar/dates";
-import { getFinancialYear } from "@/domain/calendar/financial-year";
 import {
   getScheduledDepositLimits,
   type ScheduledDepositRules,
@@ -59,15 +58,14 @@ export function ScheduledDepositFields({
   );
 }
 
-/** Choosing a date in an earlier financial year sets `isExistingAccount`. */
+/** Choosing a past date sets `isExistingAccount`. */
 export function ScheduledStartDateField(): ReactElement {
   const today = useToday();
   const { control, setValue } = useFormContext<ScheduledValues>();
   const isExistingAccount = useWatch({ control, name: "isExistingAccount" });
 
   function handleChange(startDate: IsoDate): void {
-    const isEarlierYear = getFinancialYear(startDate) < getFinancialYear(today);
-    setValue("isExistingAccount", isEarlierYear, { shouldDirty: true });
+    setValue("isExistingAccount", startDate < today, { shouldDirty: true });
   }
 
   return (

@@ -12,7 +12,11 @@ import {
 import { formatAmountText } from "@/shared/format/numbers";
 import type { FormSchema } from "@/shared/forms/form-schema";
 
-import { formatPassbookValues, passbookFormSchema } from "../../passbook-form";
+import {
+  formatPassbookValues,
+  isOpenedBeforePassbook,
+  passbookFormSchema,
+} from "../../passbook-form";
 import { createDepositAmountSchema, depositFormSchema, formatDepositValues } from "../deposit-form";
 
 const APRIL = 4;
@@ -25,11 +29,6 @@ const baseSchema = scheduledDepositInputSchema.extend({
 
 /** The form values that PPF and SSY share. */
 export type ScheduledValues = z.input<typeof baseSchema>;
-
-/** Maturity counts from `startDate`, so its default of today is rejected beside a passbook balance. */
-function isOpenedBeforePassbook({ startDate, passbookBalance }: ScheduledDepositInput): boolean {
-  return passbookBalance === null || startDate < passbookBalance.date;
-}
 
 export function createScheduledFormSchema(
   schemeName: string,

@@ -20,12 +20,25 @@ const DAY_OPTIONS = [
 /** The month and day of PPF or SSY deposits. Place it in a `ListCard`. */
 export function TimingSection({ cutoffDay }: { readonly cutoffDay: number }): ReactElement {
   const { control } = useFormContext<ScheduledValues>();
-  const [startDate, frequency, depositCalendarMonth, isDepositByFifth] = useWatch({
-    control,
-    name: ["startDate", "frequency", "depositCalendarMonth", "isDepositByFifth"],
-  });
-  const timingInput = { startDate, frequency, depositCalendarMonth, isDepositByFifth };
-  const { firstMonthIndex, day } = getDepositTiming(timingInput, cutoffDay);
+  const [startDate, frequency, depositCalendarMonth, isDepositByFifth, isExistingAccount] =
+    useWatch({
+      control,
+      name: [
+        "startDate",
+        "frequency",
+        "depositCalendarMonth",
+        "isDepositByFifth",
+        "isExistingAccount",
+      ],
+    });
+  const timingInput = {
+    startDate,
+    frequency,
+    depositCalendarMonth,
+    isDepositByFifth,
+    isExistingAccount,
+  };
+  const { firstMonthIndex, firstDay } = getDepositTiming(timingInput, cutoffDay);
   const monthOptions = listFinancialYearMonths(getFinancialYear(startDate)).map((month) => ({
     value: getCalendarMonth(month),
     label: formatShortMonthName(month),
@@ -34,7 +47,7 @@ export function TimingSection({ cutoffDay }: { readonly cutoffDay: number }): Re
   return (
     <CollapsibleSection
       title="When you deposit"
-      summary={`${formatTiming(timingInput)}\nFirst on ${formatDate(buildDate(firstMonthIndex, day))}`}
+      summary={`${formatTiming(timingInput)}\nFirst on ${formatDate(buildDate(firstMonthIndex, firstDay))}`}
       icon="calendar-check-outline"
       tone="success"
       fieldNames={FIELD_NAMES}
