@@ -15,6 +15,7 @@ import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { checkResultLimit } from "../check-result-limit";
 import { OptionalSections } from "../components/optional-sections";
+import { isOpenedBeforePassbook } from "../passbook-form";
 import type { DefaultsContext, SchemeDefinition } from "../scheme-definition";
 import { describeElss, describeSlab, ElssResultSections } from "./elss-result";
 import { TermFields } from "./fund-fields";
@@ -52,6 +53,10 @@ const elssFormSchema = z
     }),
     slabRate: z.number(),
     other80C: amountOrZeroSchema,
+  })
+  .refine((input) => input.frequency === "MONTHLY" || isOpenedBeforePassbook(input), {
+    path: ["startDate"],
+    error: "Set this to the day you invested",
   })
   .superRefine((input, context) => {
     checkPassbookWithinTerm(input, context);

@@ -76,6 +76,16 @@ it.each(Object.keys(DEFINITIONS))("rejects a %s balance dated after the term", (
   ]);
 });
 
+it.each([
+  ["ONE_TIME", ["startDate: Set this to the day you invested"]],
+  ["MONTHLY", []],
+])("validates a %s ELSS whose balance is dated on startDate as %j", (frequency, expectedErrors) => {
+  const passbookBalance = { amount: "2L", date: "2027-01-09" };
+  const values = { frequency, startDate: "2027-01-09", passbookBalance };
+
+  expect(listFormErrors(elssDefinition, values)).toEqual(expectedErrors);
+});
+
 describe("hidden fields", () => {
   it.each([{ goalAmount: "1e5" }, { hasGoal: true, amount: "1e5" }])(
     "ignores the invalid text in %j",
