@@ -102,7 +102,14 @@ export function calculateYearContribution<Type extends "PPF" | "SSY" | "ELSS" | 
   const intervalMonths = INTERVAL_MONTHS[frequency];
   const earlierDates = listEarlierInstalmentDates(input, schedule, intervalMonths, fy);
   const firstInstalment = getBalanceOn(schedule, schedule.openingDate);
-  return scheduledAmount + earlierDates.length * firstInstalment;
+  const earlierAmount = earlierDates.length * firstInstalment;
+  const passbook = input.passbookBalance;
+  if (passbook === null || type === "ELSS" || type === "NPS") {
+    return scheduledAmount + earlierAmount;
+  }
+  // Unlike a fund, PPF and SSY never lose value, so the balance caps the deposits up to its date.
+  const pastAmount = sumYearEntries(schedule, fy, passbook.date).contribution;
+  return Math.min(earlierAmount + pastAmount, passbook.amount) + scheduledAmount - pastAmount;
 }
 
 /** The employee's share of every wage month in `fy`, including those before a passbook balance. */
@@ -114,35 +121,44 @@ export function calculateYearEmployeeEpf(input: EpfInput, fy: FinancialYear): nu
   );
 }
 
-/** `input`, started on the first day of `fy` if the account predates a later `startDate`. */
+/** If the account predates `startDate`, `input` holding the passbook balance throughout `fy`. */
 function backdateSavings(
   input: SavingsInput,
   passbook: PassbookBalance,
   fy: FinancialYear,
 ): SavingsInput {
   const schedule = buildSavingsLedger({ ...input, passbookBalance: null });
-  const yearStart = getFinancialYearStart(fy);
-  if (input.startDate <= yearStart || !predatesStartDate(input.startDate, passbook, schedule)) {
+  if (!predatesStartDate(input.startDate, passbook, schedule)) {
     return input;
   }
+  const yearStart = getFinancialYearStart(fy);
+  const startDate = input.startDate < yearStart ? input.startDate : yearStart;
   return {
     ...input,
-    startDate: yearStart,
+    startDate,
     initialDeposit: passbook.amount,
-    tenureMonths: input.tenureMonths + getMonthIndex(input.startDate) - getMonthIndex(yearStart),
+    tenureMonths: input.tenureMonths + getMonthIndex(input.startDate) - getMonthIndex(startDate),
   };
+}
+
+/** A savings account stays open after its projection ends, so the ledger runs past the end of `fy`. */
+function buildSavingsLedgerThrough(input: SavingsInput, fy: FinancialYear): Ledger {
+  const monthCount = getMonthIndex(getFinancialYearEnd(fy)) - getMonthIndex(input.startDate) + 1;
+  return buildSavingsLedger(input, Math.max(input.tenureMonths, monthCount));
 }
 
 /** The interest credited in `fy`. Before a passbook balance, the schedule is scaled to reach it. */
 export function calculateYearSavingsInterest(input: SavingsInput, fy: FinancialYear): number {
   const passbook = input.passbookBalance;
   if (passbook === null) {
-    return sumYearEntries(buildSavingsLedger(input), fy).interest;
+    return sumYearEntries(buildSavingsLedgerThrough(input, fy), fy).interest;
   }
   const backdatedInput = backdateSavings(input, passbook, fy);
-  const schedule = buildSavingsLedger({ ...backdatedInput, passbookBalance: null });
+  const schedule = buildSavingsLedgerThrough({ ...backdatedInput, passbookBalance: null }, fy);
   const scheduledBalance = getBalanceOn(schedule, passbook.date);
   const scale = scheduledBalance > 0 ? passbook.amount / scheduledBalance : 0;
   const earlierInterest = scale * sumYearEntries(schedule, fy, passbook.date).interest;
-  return earlierInterest + sumYearEntries(buildSavingsLedger(backdatedInput), fy).interest;
+  return (
+    earlierInterest + sumYearEntries(buildSavingsLedgerThrough(backdatedInput, fy), fy).interest
+  );
 }
