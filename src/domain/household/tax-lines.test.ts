@@ -35,7 +35,7 @@ it.each([
   ["NPS", { nps80CCD1B: 48_000 }],
   ["APY", { nps80CCD1B: 6_924 }],
   ["SCSS", { c80C: 1_000_000, depositInterest: 82_000 }],
-  ["MIS", { depositInterest: 61_050 }],
+  ["MIS", { depositInterest: 66_600 }],
   ["SAVINGS", { savingsInterest: 3_034 }],
 ])("offers %s as %j", (type, expectedAmounts) => {
   expect(getAmountByField(buildCalculation(type))).toEqual(expectedAmounts);
@@ -51,6 +51,18 @@ it.each(["CAR_LOAN", "SIP", "LUMPSUM", "SWP", "GRATUITY", "PMSB"])(
     expect(getAmountByField(buildCalculation(type))).toEqual({});
   },
 );
+
+it("accrues a time deposit's first yearly payout to 31 March", () => {
+  const timeDeposit = buildCalculation("FD", {
+    provider: "POST_OFFICE",
+    principal: 1_500_000,
+    annualRate: 7.5,
+    startDate: "2026-04-10",
+  });
+
+  // 356 of the 365 days of a payout of 1,15,704.
+  expect(getAmountByField(timeDeposit)).toEqual({ depositInterest: 112_851 });
+});
 
 it("offers a tax-saver FD under 80C only in the year of the deposit", () => {
   const fd = buildCalculation("FD", { principal: 150_000, tenureYears: 5, isTaxSaver: true });

@@ -10,6 +10,7 @@ import { roundToRupee } from "@/domain/money/rounding";
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
 import { isTaxSaverFd } from "@/domain/schemes/deposits/fd";
 
+import { calculateYearDepositInterest } from "./deposit-interest";
 import {
   calculateYearContribution,
   calculateYearEmployeeEpf,
@@ -49,10 +50,13 @@ function calculateDepositAmounts(
   deposit: CalculationOf<"FD" | "RD" | "SCSS" | "MIS" | "KVP">,
   fy: FinancialYear,
 ): YearAmounts {
-  const { contribution, interest } = sumYearEntries(buildLedger(deposit), fy);
+  const ledger = buildLedger(deposit);
   const isDeductible =
     deposit.type === "SCSS" || (deposit.type === "FD" && isTaxSaverFd(deposit.input));
-  return { c80C: isDeductible ? contribution : 0, depositInterest: interest };
+  return {
+    c80C: isDeductible ? sumYearEntries(ledger, fy).contribution : 0,
+    depositInterest: calculateYearDepositInterest(ledger, fy),
+  };
 }
 
 /** The interest of every year but the last is deemed reinvested, so it also counts under 80C. */
