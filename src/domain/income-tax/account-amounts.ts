@@ -17,6 +17,11 @@ export function getTypedAmount({ current, applied }: AccountFieldAmounts): numbe
   return current < applied ? current : roundToPaisa(current - applied);
 }
 
+/** A field above its applied amount shows that the user chose to add, so an update adds again. */
+export function getDefaultMergeMode({ current, applied }: AccountFieldAmounts): MergeMode {
+  return applied > 0 && current > applied ? "ADD" : "REPLACE";
+}
+
 /** `offered` always replaces `applied`. The typed amount stays under `ADD`, or when `offered` is 0. */
 export function mergeAccountAmount(amounts: AccountFieldAmounts, mode: MergeMode): number {
   const keepsTypedAmount = mode === "ADD" || amounts.offered === 0;

@@ -5,6 +5,7 @@ import { useFormContext } from "react-hook-form";
 import { useProfileAccounts } from "@/core/stores/account-store";
 import { listTaxLines, sumTaxLines, type TaxLine } from "@/domain/household/tax-lines";
 import {
+  getDefaultMergeMode,
   mergeAccountAmount,
   type AccountFieldAmounts,
   type MergeMode,
@@ -52,13 +53,16 @@ export function useAccountOffers(): AccountOffers {
   function buildOffer(
     target: Pick<AccountOffer, "field" | "path" | "label" | "cap">,
   ): AccountOffer {
-    return {
-      ...target,
+    const amounts = {
       current: readAmount(getValues(target.path)) ?? 0,
       applied: appliedAmounts?.[target.field] ?? 0,
       offered: offeredAmounts[target.field],
+    };
+    return {
+      ...target,
+      ...amounts,
       lines: lines.filter((line) => line.field === target.field),
-      mode: "REPLACE",
+      mode: getDefaultMergeMode(amounts),
     };
   }
 

@@ -63,14 +63,23 @@ describe("with a home loan", () => {
     expect(screen.getByLabelText("80C investments")).toHaveDisplayValue("99,511");
   });
 
-  it("adds an update to the typed part only", async () => {
+  it("adds to a typed amount on request", async () => {
+    const user = await renderTaxForm({ oldDeductions: { c80C: 24_000 } });
+
+    await pressButton(user, /^Fill from saved accounts/);
+    await selectOption(user, "Add to it");
+    await applyAndShowDeductions(user);
+
+    expect(screen.getByLabelText("80C investments")).toHaveDisplayValue("1,23,511");
+  });
+
+  it("keeps an added typed part through an update by default", async () => {
     const user = await renderTaxForm({
       oldDeductions: { c80C: 74_000 },
       appliedAccountAmounts: APPLIED_AMOUNTS,
     });
 
     await pressButton(user, /^Update from saved accounts/);
-    await selectOption(user, "Add to it");
     await applyAndShowDeductions(user);
 
     expect(screen.getByLabelText("80C investments")).toHaveDisplayValue("1,23,511");
