@@ -88,10 +88,16 @@ export function updateAccountFields(
   return replaceAccount(accountId, (account) => ({ ...account, ...fields }));
 }
 
-/** Copies the stored summary too, so an input outside today's limits can still be duplicated. */
+/**
+ * The copy is a plan, so that totals and tax lines count the account once. It keeps the stored
+ * summary, so an input outside today's limits can still be duplicated.
+ */
 export function duplicateAccount(accountId: string, name: string, now: Date): Promise<Account> {
   return enqueueWrite(() =>
-    insertAccount({ ...getAccount(accountId), name, updatedAt: now.toISOString() }, now),
+    insertAccount(
+      { ...getAccount(accountId), name, isPlan: true, updatedAt: now.toISOString() },
+      now,
+    ),
   );
 }
 

@@ -32,6 +32,15 @@ it("lists a duplicate beside its original", async () => {
   expect(queryAccountRow("Certificate copy")).toHaveTextContent(/₹1,44,903/);
 });
 
+it("makes a duplicate a plan and says so", async () => {
+  const user = await renderSaved();
+
+  await selectRowAction(user, "Certificate", "Duplicate");
+
+  expect(queryAccountRow("Certificate copy")).toHaveTextContent(/Plan/);
+  expect(screen.getByText(/^“Certificate copy” added as a plan/)).toBeOnTheScreen();
+});
+
 it("moves an account to another profile", async () => {
   await storeSpouse();
   const user = await renderSaved();

@@ -42,7 +42,7 @@ export function useAccountActions(account: Account, onDone: () => void): Account
     const copyName = buildUniqueName(account.name, profileAccounts, " copy");
     return completeWrite(
       duplicateAccount(account.id, copyName, clock.getNow()),
-      `“${copyName}” added to Saved`,
+      `“${copyName}” added as a plan, outside totals and tax`,
     );
   });
 
