@@ -1,8 +1,11 @@
 import type { Account } from "@/domain/accounts/account";
 import type { CalculatorType } from "@/domain/calculator-type";
 import { countDaysBetween, getLocalDate, type IsoDate } from "@/domain/calendar/dates";
+import { calculateCurrentEmi } from "@/domain/loans/current-emi";
 import { CALCULATOR_GROUPS } from "@/shared/catalogue/groups";
+import { formatHeadline } from "@/shared/catalogue/headline";
 import { formatDate } from "@/shared/format/dates";
+import type { Figure } from "@/shared/format/figure";
 
 export interface AccountItem {
   readonly kind: "account";
@@ -37,6 +40,13 @@ export function buildSavedList(accounts: readonly Account[]): SavedListItem[] {
   return CALCULATOR_GROUPS.flatMap(({ types }) => types).flatMap((type) =>
     buildGroupItems(type, accounts),
   );
+}
+
+/** The stored headline, except that a running loan shows the EMI as of `today`. */
+export function formatKeyFigure({ type, input, lastResult }: Account, today: IsoDate): Figure {
+  const currentEmi =
+    type === "HOME_LOAN" || type === "CAR_LOAN" ? calculateCurrentEmi(input, today) : null;
+  return formatHeadline({ ...lastResult, headline: currentEmi ?? lastResult.headline });
 }
 
 /** "Updated today", "Updated yesterday" or "Updated 2 Jan 2027", in the phone's time zone. */

@@ -1,10 +1,9 @@
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 
 import { useStackNavigation } from "@/core/navigation/routes";
 import { useToday } from "@/core/services/use-today";
 import type { Account } from "@/domain/accounts/account";
 import { CalculatorTile } from "@/shared/catalogue/calculator-tile";
-import { formatHeadline } from "@/shared/catalogue/headline";
 import { Badge } from "@/shared/components/badge";
 import { FittedText } from "@/shared/components/fitted-text";
 import { IconButton } from "@/shared/components/icon-button";
@@ -15,7 +14,7 @@ import type { Figure } from "@/shared/format/figure";
 import { CARD_PADDING, TOUCH_TARGET } from "@/shared/theme/metrics";
 import { useLayout } from "@/shared/theme/use-layout";
 
-import { formatLastUpdate } from "../saved-list";
+import { formatKeyFigure, formatLastUpdate } from "../saved-list";
 
 /** A narrower row omits the tile, which only repeats the group's header. */
 const MIN_WIDTH_WITH_TILE = 340;
@@ -68,8 +67,9 @@ export function AccountRow({
   const navigation = useStackNavigation();
   const { contentWidth, fontScale, isLargeText } = useLayout();
   const { id, type, name, isPlan } = account;
-  const figure = formatHeadline(account.lastResult);
-  const lastUpdate = formatLastUpdate(account.updatedAt, useToday());
+  const today = useToday();
+  const figure = useMemo(() => formatKeyFigure(account, today), [account, today]);
+  const lastUpdate = formatLastUpdate(account.updatedAt, today);
   const isStacked = isLargeText || figure.value.length > MAX_INLINE_AMOUNT_LENGTH;
   const Details = isStacked ? Column : Row;
 
