@@ -64,6 +64,10 @@ it.each([
   expect(buildGuideOn("PPF", today).taxNotes[1]).toContain(expectedText);
 });
 
+it("names both sections that the tax form fills for APY", () => {
+  expect(buildGuideOn("APY").taxNotes[1]).toMatch(/80CCD\(1B\).*80C limit/);
+});
+
 it("calculates an example at the user's edited rate", () => {
   const rateEdits = [{ scheme: "NSC", rate: 10, asOf: "2027-01-09" }];
 

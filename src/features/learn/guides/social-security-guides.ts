@@ -2,6 +2,7 @@ import { calculatePmjjb, PMJJB_RULES } from "@/domain/schemes/insurance/pmjjb";
 import { calculatePmsb, PMSB_RULES } from "@/domain/schemes/insurance/pmsb";
 import type { PolicyResult } from "@/domain/schemes/insurance/policy";
 import { APY_RULES, calculateApy } from "@/domain/schemes/retirement/apy";
+import { formatSectionName } from "@/features/income-tax";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees, formatRupeesBriefly } from "@/shared/format/numbers";
 
@@ -24,7 +25,7 @@ function formatPolicyExample(policy: PolicyResult, coverLabel: string): WorkedEx
   };
 }
 
-export function buildApyGuide({ today }: GuideContext): Guide {
+export function buildApyGuide({ today, taxRules }: GuideContext): Guide {
   const { age, pensionAge, monthlyPensions } = APY_RULES;
   const maxPension = Math.max(...monthlyPensions);
   const account = calculateApy({
@@ -54,7 +55,7 @@ export function buildApyGuide({ today }: GuideContext): Guide {
     },
     taxNotes: [
       `Since ${formatDate(APY_RULES.taxpayerExclusionDate)}, anyone who pays or has paid income tax can’t join.`,
-      "Members can deduct contributions within the 80C limit, in the old regime. The pension is taxed at your slab rate.",
+      `In the old regime, contributions count under ${formatSectionName("nps80CCD1B", taxRules)}, and towards the 80C limit once that is full. The pension is taxed at your slab rate.`,
     ],
   };
 }

@@ -63,8 +63,8 @@ export function ApyResultSections({ input, result }: ApyResultProps): ReactEleme
       </Card>
       <PaymentsCard paymentTitle="Contribution" payments={payments} />
       <TaxNote>
-        Contributions count under 80CCD(1) in the old regime. The pension is taxed at your slab
-        rate.
+        In the old regime, contributions count under 80CCD(1B), and towards your 80C limit once that
+        is full. The pension is taxed at your slab rate.
       </TaxNote>
     </>
   );

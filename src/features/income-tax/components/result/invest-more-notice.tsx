@@ -13,8 +13,11 @@ function explainNoSaving({ tax, investMore }: TaxPlan): string {
   if (investMore.totalUnused === 0) {
     return "these sections are full";
   }
-  return tax.cheaperRegime === "new"
-    ? "the old regime still wouldn’t beat the new one"
+  if (tax.cheaperRegime === "new") {
+    return "the old regime still wouldn’t beat the new one";
+  }
+  return tax.old.slabTax > tax.old.rebate
+    ? "too little room is left in these sections"
     : "these deductions don’t reduce equity gains";
 }
 
