@@ -37,6 +37,14 @@ it.each([
   expect(listErrors(overrides)).toEqual([expectedError]);
 });
 
+it("marks the last row of a loan with more than 500 rows", () => {
+  const prepayments = Array(500).fill({ ...PREPAYMENT, amount: 100 });
+
+  expect(listErrors({ prepayments, rateChanges: [RATE_CHANGE] })).toEqual([
+    "rateChanges.0: A loan can have up to 500 prepayments and rate changes. Remove 1 of them.",
+  ]);
+});
+
 it("does not check rows against an invalid tenure", () => {
   expect(listErrors({ tenureMonths: 0, prepayments: [PREPAYMENT] })).toEqual([
     "tenureMonths: Enter 1 to 480 months",

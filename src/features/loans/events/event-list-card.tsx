@@ -3,7 +3,6 @@ import { memo, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import type { YearMonth } from "@/domain/calendar/dates";
-import { MAX_LOAN_EVENT_COUNT } from "@/domain/limits";
 import { getEmiMonth } from "@/domain/loans/loan-schedule";
 import { ListCard } from "@/shared/components/card";
 import { IconTile } from "@/shared/components/icon-tile";
@@ -19,8 +18,9 @@ import { CARD_PADDING } from "@/shared/theme/metrics";
 import type { EventDefinition, EventRow } from "./event-definition";
 import { listVisibleIndexes, type EventListState } from "./visible-rows";
 import { PAGE_SIZES, PaginationLinks } from "../components/pagination-links";
+import { ROW_LIMIT_MESSAGE } from "../loan-form";
 
-const LIMIT_MESSAGE = `A loan can have up to ${MAX_LOAN_EVENT_COUNT} prepayments and rate changes. Remove one to add another.`;
+const LIMIT_MESSAGE = `${ROW_LIMIT_MESSAGE} Remove one to add another.`;
 
 interface EventListCardProps<Row, Values> extends EventListState<Row> {
   readonly definition: EventDefinition<Row, Values>;
