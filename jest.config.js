@@ -17,11 +17,11 @@ const NODE_TEST_DIRECTORIES = [
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, directories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/(src|test|dev)/**/*.test.ts?(x)"],
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`),
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
@@ -37,7 +37,13 @@ module.exports = {
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
       moduleNameMapper,
     },
-    createPlatformProject("ios"),
-    createPlatformProject("android"),
+    createPlatformProject("ios", ["src", "test", "dev"]),
+    // Features have no platform branches, so Android repeats only the layers that do, and acceptance.
+    createPlatformProject("android", [
+      "src/shell",
+      "src/core/services",
+      "src/shared",
+      "test/acceptance",
+    ]),
   ],
 };

@@ -4,7 +4,7 @@ const config = require("../app.config");
 module.exports = {
   ...config,
   platforms: ["ios", "android", "web"],
-  icon: `../${config.icon}`,
+  icon: undefined,
   web: { favicon: `../${config.web.favicon}` },
   android: { package: config.android.package },
   plugins: [],

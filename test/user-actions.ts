@@ -1,4 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export async function pressButton(user, name) {
   await user.press(screen.getByRole("button", { name }));
@@ -10,12 +13,19 @@ export async function selectOption(user, name) {
 }
 
 export async function openTab(user, name) {
-  await user.press(screen.getByRole("tab", { name }));
+  await user.press(screen.getByRole(TAB_ROLE, { name }));
+}
+
+/** Returns the input. On Android a number input takes touches only once its box has focused it. */
+export async function focusField(label) {
+  const input = screen.getByLabelText(label);
+  await fireEventAsync(input, "focus");
+  return input;
 }
 
 /** Focuses the field labelled `label`, replaces its text and blurs it. */
 export async function replaceText(user, label, text) {
-  await user.paste(screen.getByLabelText(label), text);
+  await user.paste(await focusField(label), text);
 }
 
 export async function selectDate(user, label, date) {

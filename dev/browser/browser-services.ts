@@ -1,6 +1,6 @@
 import { systemClock } from "@/core/services/device/clock";
 import { createMailer } from "@/core/services/device/mailer";
-import type { Connectivity, Mailer, Services, Sharer } from "@/core/services/services";
+import type { Connectivity, Mailer, Services, Sharer, SystemTheme } from "@/core/services/services";
 
 import { BrowserDatePicker } from "./browser-date-picker";
 import { createBrowserScheduler } from "./browser-scheduler";
@@ -28,6 +28,12 @@ const sharer: Sharer = {
   },
 };
 
+const systemTheme: SystemTheme = {
+  setColorScheme: (scheme) => {
+    document.documentElement.style.colorScheme = scheme === "unspecified" ? "light dark" : scheme;
+  },
+};
+
 function createBrowserMailer(feedbackAddress: string): Mailer {
   return getUrlSwitch("mail") === "none"
     ? { feedbackAddress, openDraft: async () => false }
@@ -41,6 +47,7 @@ export function createBrowserServices(feedbackAddress: string): Services {
     connectivity,
     mailer: createBrowserMailer(feedbackAddress),
     sharer,
+    systemTheme,
     VideoPlayer: BrowserVideoPlayer,
     DatePicker: BrowserDatePicker,
   };

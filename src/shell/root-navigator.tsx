@@ -8,11 +8,10 @@ import { TaxBreakdownScreen } from "@/features/income-tax";
 import { GuideScreen } from "@/features/learn";
 import { ProfilesScreen } from "@/features/profiles";
 import { AboutScreen, AppearanceScreen, SchemeRatesScreen } from "@/features/settings";
-import { ToastHost } from "@/shared/components/toast-host";
 import { useColors } from "@/shared/theme/use-colors";
-import { useTabBarInsets } from "@/shared/theme/use-tab-bar-insets";
 
 import { CalculatorFormRoute, CalculatorResultRoute } from "./calculator-routes";
+import { RootToastHost } from "./root-toast-host";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -22,7 +21,6 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
   const { background } = useColors();
-  const { contentBottom } = useTabBarInsets();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
@@ -44,7 +42,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </NavigationContainer>
-      <ToastHost bottom={contentBottom} />
+      <RootToastHost />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import { Icon, type IconName } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/stack";
@@ -16,6 +17,9 @@ const TAB_ICONS: Record<string, { readonly idle: IconName; readonly selected: Ic
   More: { idle: "dots-horizontal-circle-outline", selected: "dots-horizontal-circle" },
 };
 
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 interface TabButtonProps {
   readonly name: string;
   readonly isSelected: boolean;
@@ -27,7 +31,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   const color = isSelected ? "primary" : "textMuted";
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

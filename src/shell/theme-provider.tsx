@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
+import { useServices } from "@/core/services/services-context";
 import { useSettingsStore } from "@/core/stores/settings-store";
 import { Column } from "@/shared/components/stack";
 import { darkColors, lightColors } from "@/shared/theme/colors";
@@ -11,9 +12,14 @@ import { MAX_APP_WIDTH } from "@/shared/theme/metrics";
 import { tamaguiConfig } from "@/shared/theme/tamagui-config";
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { systemTheme } = useServices();
   const systemScheme = useColorScheme();
   const appearance = useSettingsStore((settings) => settings.appearance);
   const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
+
+  useEffect(() => {
+    systemTheme.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [systemTheme, appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync((isDark ? darkColors : lightColors).background);

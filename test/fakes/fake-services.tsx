@@ -37,6 +37,7 @@ export function createFakeServices({ now = "2027-01-09T10:00", isOnline = true }
     connectivity: createFakeConnectivity(isOnline),
     mailer: { feedbackAddress: "feedback@example.com", openDraft: jest.fn(async () => true) },
     sharer: { shareFile: jest.fn(async () => {}) },
+    systemTheme: { setColorScheme: jest.fn() },
     VideoPlayer: (props) => <View testID="video-player" {...props} />,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
   };

@@ -68,6 +68,11 @@ export interface VideoPlayerProps {
   readonly onError: () => void;
 }
 
+export interface SystemTheme {
+  /** Themes the system dialogs and bars. `unspecified` follows the phone. */
+  readonly setColorScheme: (scheme: "light" | "dark" | "unspecified") => void;
+}
+
 /** What a browser or a test cannot supply, or must control. Each entry point hands in its own. */
 export interface Services {
   readonly clock: Clock;
@@ -75,6 +80,7 @@ export interface Services {
   readonly connectivity: Connectivity;
   readonly mailer: Mailer;
   readonly sharer: Sharer;
+  readonly systemTheme: SystemTheme;
   readonly VideoPlayer: ComponentType<VideoPlayerProps>;
   readonly DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from "react";
 
-/** Mounts `children` after the first paint. For content below a screen's first viewport. */
+/** Mounts and updates `children` after the next paint. For content that the first frame can omit. */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useDeferredValue(children, null);
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Animated, Easing, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { Animated, Easing, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FormBody } from "@/shared/forms/form-body";
@@ -7,15 +7,15 @@ import { GUTTER, MAX_APP_WIDTH, SPACE } from "@/shared/theme/metrics";
 import { useColors } from "@/shared/theme/use-colors";
 
 import { IconButton } from "./icon-button";
+import { SheetGroup, SheetStackContext, useSheetStackEntry } from "./sheet-group";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
-import { ToastHost } from "./toast-host";
 
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 220;
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: "flex-end" },
+  scrim: { position: "absolute", inset: 0, justifyContent: "flex-end" },
   panel: { flexShrink: 1, width: "100%", maxWidth: MAX_APP_WIDTH, alignSelf: "center" },
 });
 
@@ -28,13 +28,10 @@ interface SheetProps {
   readonly children: ReactNode;
 }
 
-/**
- * A bottom sheet. Mount it only while it is open. The modal has no native transition, because iOS
- * refuses to present one sheet while another is still animating out.
- */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isCovered = useSheetStackEntry(onClose);
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   useEffect(() => {
@@ -49,42 +46,48 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={title}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACE[4] }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACE[4] }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        <Animated.View style={[styles.panel, { transform: [{ translateY }] }]}>
-          <Column
-            flexShrink={1}
-            backgroundColor="$surface"
-            borderTopLeftRadius="$sheet"
-            borderTopRightRadius="$sheet"
-          >
-            <Row paddingLeft={GUTTER} paddingRight="$2" paddingTop="$3" paddingBottom="$1">
-              <Text variant="subtitle" role="heading" aria-level={2} numberOfLines={2} flex={1}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-            <FormBody footer={footer}>{children}</FormBody>
-          </Column>
-        </Animated.View>
-        <ToastHost top={insets.top + SPACE[2]} />
-      </KeyboardAvoidingView>
-    </Modal>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
+      <Animated.View style={[styles.panel, { transform: [{ translateY }] }]}>
+        <Column
+          flexShrink={1}
+          backgroundColor="$surface"
+          borderTopLeftRadius="$sheet"
+          borderTopRightRadius="$sheet"
+        >
+          <Row paddingLeft={GUTTER} paddingRight="$2" paddingTop="$3" paddingBottom="$1">
+            <Text variant="subtitle" role="heading" aria-level={2} numberOfLines={2} flex={1}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {/* A picker opened from the content needs a modal of its own to cover this sheet. */}
+          <SheetStackContext value={null}>
+            <FormBody footer={footer} isContentSized>
+              {children}
+            </FormBody>
+          </SheetStackContext>
+        </Column>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet. Mount it only while it is open. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <SheetGroup>
+      <SheetPanel {...props} />
+    </SheetGroup>
   );
 }

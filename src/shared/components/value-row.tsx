@@ -25,8 +25,8 @@ export function ValueRow({
   const { fontScale } = useLayout();
   const variant = isTotal ? undefined : "small";
   return (
-    <SpreadRow alignItems="flex-start" rowGap={0}>
-      <Column flexGrow={1} flexShrink={1} flexBasis={MIN_LABEL_WIDTH * fontScale}>
+    <SpreadRow accessible alignItems="flex-start" rowGap={0}>
+      <Column flexGrow={1} flexShrink={1} width={MIN_LABEL_WIDTH * fontScale}>
         <Text
           variant={variant}
           weight={isTotal ? "semibold" : "regular"}

@@ -1,6 +1,9 @@
 import { createContext, useContext, useEffect, useRef, type RefObject } from "react";
 import { Platform, type TextInput, type TextInputProps, type View } from "react-native";
 
+/** Android opens no keyboard for an input whose sheet or screen has not gained window focus yet. */
+const AUTO_FOCUS_DELAY_MS = 300;
+
 export interface RegisteredField {
   readonly inputRef: RefObject<TextInput | null>;
   /** The input with its label and error. */
@@ -33,11 +36,18 @@ interface FieldRegistration extends RegisteredField {
 }
 
 /** Adds a text input to the enclosing form's Next order and keyboard scrolling. */
-export function useFieldRegistration(): FieldRegistration {
+export function useFieldRegistration(autoFocus = false): FieldRegistration {
   const { registerField, focusNextField, scrollToFocusedField } = useFieldRegistry();
   const inputRef = useRef<TextInput>(null);
   const frameRef = useRef<View>(null);
   useEffect(() => registerField({ inputRef, frameRef }), [registerField]);
+
+  useEffect(() => {
+    const timer = autoFocus
+      ? setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return {
     inputRef,

@@ -1,4 +1,4 @@
-import { styled } from "@tamagui/core";
+import { styled, type ViewProps } from "@tamagui/core";
 import type { ReactElement, ReactNode } from "react";
 
 import { Column, Row, SpreadRow } from "@/shared/components/stack";
@@ -50,11 +50,11 @@ export function FieldLabel({
   hint,
   valueInWords,
   error,
-  flexBasis,
-}: FieldLabelProps & { readonly flexBasis?: number }): ReactElement {
+  ...layoutProps
+}: FieldLabelProps & Pick<ViewProps, "width" | "flexGrow" | "flexShrink">): ReactElement {
   const notes = error === undefined ? [valueInWords, hint].filter(Boolean) : [];
   return (
-    <Column flexGrow={1} flexShrink={1} flexBasis={flexBasis}>
+    <Column {...layoutProps}>
       <Text>{label}</Text>
       {notes.map((note, index) => (
         <Text key={index} variant="caption" color="$textMuted">
@@ -78,7 +78,7 @@ export function FieldRow({
   const { fontScale } = useLayout();
   return (
     <SpreadRow>
-      <FieldLabel {...labelProps} flexBasis={MIN_LABEL_WIDTH * fontScale} />
+      <FieldLabel {...labelProps} flexGrow={1} flexShrink={1} width={MIN_LABEL_WIDTH * fontScale} />
       {children}
     </SpreadRow>
   );

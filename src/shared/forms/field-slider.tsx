@@ -1,13 +1,20 @@
 import Slider from "@react-native-community/slider";
 import { useThemeName } from "@tamagui/core";
 import type { ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { Deferred } from "@/shared/components/deferred";
 import { TOUCH_TARGET } from "@/shared/theme/metrics";
 import { useColors } from "@/shared/theme/use-colors";
 
 const DARK_THUMB = require("../../../assets/controls/slider-thumb-dark.png");
 const LIGHT_THUMB = require("../../../assets/controls/slider-thumb-light.png");
+
+const styles = StyleSheet.create({
+  frame: { height: TOUCH_TARGET, marginTop: -2, marginBottom: -8 },
+  // The library styles only its wrapper. A row stretches the native view to the full touch target.
+  slider: { height: TOUCH_TARGET, flexDirection: "row" },
+});
 
 export interface SliderRange {
   readonly min: number;
@@ -39,25 +46,27 @@ export function FieldSlider({
   const stepIndex = Math.min(stepCount, Math.max(0, Math.round((value - min) / step)));
 
   function handleStepChange(nextStepIndex: number): void {
-    if (nextStepIndex !== stepIndex) {
-      onChange(Number(Math.min(max, min + nextStepIndex * step).toFixed(2)));
-    }
+    onChange(Number(Math.min(max, min + nextStepIndex * step).toFixed(2)));
   }
 
   return (
-    <Slider
-      accessibilityLabel={`${label} slider`}
-      accessibilityValue={{ text: valueText }}
-      aria-valuenow={stepIndex}
-      maximumValue={stepCount}
-      step={1}
-      value={stepIndex}
-      onSlidingStart={() => Keyboard.dismiss()}
-      onValueChange={handleStepChange}
-      minimumTrackTintColor={colors.primary}
-      maximumTrackTintColor={colors.border}
-      thumbImage={thumbImage}
-      style={{ height: TOUCH_TARGET, marginTop: -2, marginBottom: -8 }}
-    />
+    <View style={styles.frame}>
+      <Deferred>
+        <Slider
+          accessibilityLabel={`${label} slider`}
+          accessibilityValue={{ text: valueText }}
+          aria-valuenow={stepIndex}
+          maximumValue={stepCount}
+          step={1}
+          value={stepIndex}
+          onSlidingStart={() => Keyboard.dismiss()}
+          onValueChange={handleStepChange}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbImage={thumbImage}
+          style={styles.slider}
+        />
+      </Deferred>
+    </View>
   );
 }

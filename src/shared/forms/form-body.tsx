@@ -17,11 +17,13 @@ const styles = StyleSheet.create({
 
 interface FormBodyProps {
   readonly footer?: ReactNode;
+  /** Takes the height of the content, and not all the free height. */
+  readonly isContentSized?: boolean;
   readonly children: ReactNode;
 }
 
 /** The scrolling content and footer of a screen or sheet. Its parent avoids the keyboard. */
-export function FormBody({ footer, children }: FormBodyProps): ReactElement {
+export function FormBody({ footer, isContentSized, children }: FormBodyProps): ReactElement {
   const { registry, scrollRef, contentRef, scrollHandlers } = useFormScrolling();
   const isKeyboardVisible = useKeyboardVisibility();
   const insets = useSafeAreaInsets();
@@ -31,6 +33,7 @@ export function FormBody({ footer, children }: FormBodyProps): ReactElement {
     <FieldRegistryContext value={registry}>
       <ScrollView
         ref={scrollRef}
+        style={{ flexGrow: isContentSized ? 0 : 1 }}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         contentContainerStyle={styles.container}

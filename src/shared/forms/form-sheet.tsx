@@ -4,6 +4,7 @@ import { FormProvider, useForm, type DefaultValues, type FieldValues } from "rea
 import { Button } from "@/shared/components/button";
 import type { Action } from "@/shared/components/notice";
 import { Sheet } from "@/shared/components/sheet";
+import { SheetGroup } from "@/shared/components/sheet-group";
 import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
 
 import { DiscardSheet } from "./discard-sheet";
@@ -46,26 +47,28 @@ export function FormSheet<Values extends FieldValues, Input>({
 
   return (
     <FormProvider {...form}>
-      <Sheet
-        title={title}
-        onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
-        footer={
-          <>
-            {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
-            <Button
-              label={submitLabel}
-              isBusy={submission.isRunning}
-              fillsRow
-              onPress={submission.runAction}
-            />
-          </>
-        }
-      >
-        {children}
+      <SheetGroup>
+        <Sheet
+          title={title}
+          onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+          footer={
+            <>
+              {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+              <Button
+                label={submitLabel}
+                isBusy={submission.isRunning}
+                fillsRow
+                onPress={submission.runAction}
+              />
+            </>
+          }
+        >
+          {children}
+        </Sheet>
         {isConfirmingClose && (
           <DiscardSheet onDiscard={onClose} onKeep={() => setIsConfirmingClose(false)} />
         )}
-      </Sheet>
+      </SheetGroup>
     </FormProvider>
   );
 }

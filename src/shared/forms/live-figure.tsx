@@ -33,7 +33,7 @@ export function LiveFigure({ figure }: { readonly figure: Figure | null }): Reac
   const valueWidth = Math.max(MIN_WIDTH, estimateTextWidth(value, FONT_SIZE.figure)) * fontScale;
 
   return (
-    <Column role="status" flexGrow={FLEX_GROW} flexShrink={1} style={{ flexBasis: valueWidth }}>
+    <Column role="status" flexGrow={FLEX_GROW} flexShrink={1} width={valueWidth}>
       <Text variant="caption" color="$textMuted" numberOfLines={2}>
         {label}
       </Text>

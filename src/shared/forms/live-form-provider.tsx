@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { FormProvider, useForm, type DefaultValues, type FieldValues } from "react-hook-form";
 
 import { createResolver, type FormSchema } from "./form-schema";
@@ -23,7 +23,9 @@ export function LiveFormProvider<Values extends FieldValues, Input>({
     resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
-  const { getValues, subscribe, trigger } = form;
+  // The mount-time copy keeps the context stable. Components read form state through `useFormState`.
+  const [formMethods] = useState({ ...form });
+  const { getValues, subscribe, trigger } = formMethods;
 
   useEffect(() => {
     let shownIssues: string | undefined;
@@ -39,5 +41,5 @@ export function LiveFormProvider<Values extends FieldValues, Input>({
     return subscribe({ formState: { values: true }, callback: refreshErrors });
   }, [schema, getValues, subscribe, trigger]);
 
-  return <FormProvider {...form}>{children}</FormProvider>;
+  return <FormProvider {...formMethods}>{children}</FormProvider>;
 }

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Keyboard, Platform } from "react-native";
 import { z } from "zod";
 
 import { renderThemed } from "@test/render-themed";
-import { pressButton, replaceText } from "@test/user-actions";
+import { focusField, pressButton, replaceText } from "@test/user-actions";
 
 import { CollapsibleSection } from "./collapsible-section";
 import { amountOrZeroSchema } from "./field-schemas";
@@ -33,7 +33,7 @@ function AmountForm({ amount = "", children = amountField }) {
 it("keeps the text as typed while focused", async () => {
   const user = await renderThemed(<AmountForm />);
 
-  await user.type(screen.getByLabelText("Amount"), "5000000", { skipBlur: true });
+  await user.type(await focusField("Amount"), "5000000", { skipBlur: true });
 
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("5000000");
 });

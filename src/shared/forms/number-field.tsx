@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 
 import { Text } from "@/shared/components/text";
 import { FONT_FAMILY, FONT_SIZE } from "@/shared/theme/metrics";
@@ -16,6 +16,9 @@ import { useField } from "./use-field";
 
 /** Padding, border and the gap beside the unit. */
 const BOX_INSET = 36;
+
+/** On Android a right-aligned input captures vertical drags, so the box takes them until focus. */
+const IDLE_POINTER_EVENTS = Platform.select({ android: "box-only" as const });
 
 export interface NumberFieldProps extends FieldProps {
   readonly unit: NumberUnit;
@@ -74,7 +77,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
   const { label, hint, unit, slider, placeholder, autoFocus, text, error, onFocus, onChangeText } =
     props;
   const { prefix, suffix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
-  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration();
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(autoFocus);
   const { fontScale } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const value = getParsedValue(parseText(text));
@@ -99,7 +102,11 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
           accessible={false}
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}
-          style={{ width: measureBox(props, fontScale), maxWidth: "100%" }}
+          style={{
+            width: measureBox(props, fontScale),
+            maxWidth: "100%",
+            pointerEvents: isFocused ? undefined : IDLE_POINTER_EVENTS,
+          }}
         >
           <FieldBox status={getBoxStatus(props, isFocused)}>
             {prefix && (
@@ -114,7 +121,6 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
               inputMode={inputMode}
               value={text}
               placeholder={placeholder}
-              autoFocus={autoFocus}
               onChangeText={(nextText) => {
                 onChangeText(nextText);
                 props.onEdit?.();

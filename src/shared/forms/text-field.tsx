@@ -21,7 +21,7 @@ export function TextField({
   autoFocus,
 }: TextFieldProps): ReactElement {
   const { value, error, setValue } = useField<string>(name, label);
-  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration();
+  const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   const validStatus = isFocused ? "focused" : "idle";
 
@@ -35,7 +35,6 @@ export function TextField({
           accessibilityHint={error}
           value={value}
           placeholder={placeholder}
-          autoFocus={autoFocus}
           onChangeText={setValue}
           onFocus={() => {
             setIsFocused(true);

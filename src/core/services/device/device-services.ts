@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import type { Services } from "@/core/services/services";
 
 import { systemClock } from "./clock";
@@ -16,6 +18,7 @@ export function createDeviceServices(feedbackAddress: string | null): Services {
     connectivity: createConnectivity(),
     mailer: createMailer(feedbackAddress),
     sharer,
+    systemTheme: Appearance,
     VideoPlayer,
     DatePicker,
   };

@@ -8,6 +8,7 @@ import { ListCard } from "@/shared/components/card";
 import { IconTile } from "@/shared/components/icon-tile";
 import { ListRow } from "@/shared/components/list-row";
 import { Sheet } from "@/shared/components/sheet";
+import { SheetGroup } from "@/shared/components/sheet-group";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { nameSchema } from "@/shared/forms/name-schema";
 import { TextField } from "@/shared/forms/text-field";
@@ -21,8 +22,7 @@ interface AccountMenuProps {
   readonly onClose: () => void;
 }
 
-/** A saved account's actions, and the sheets that Rename and Move lead to. */
-export function AccountMenu({ account, onClose }: AccountMenuProps): ReactElement {
+function MenuSheets({ account, onClose }: AccountMenuProps): ReactElement {
   const { profiles } = useProfileStore();
   const otherProfiles = profiles.filter(({ id }) => id !== account.profileId);
   const actions = useAccountActions(account, onClose);
@@ -98,5 +98,14 @@ export function AccountMenu({ account, onClose }: AccountMenuProps): ReactElemen
         />
       </ListCard>
     </Sheet>
+  );
+}
+
+/** A saved account's actions, and the sheets that Rename and Move lead to. */
+export function AccountMenu(props: AccountMenuProps): ReactElement {
+  return (
+    <SheetGroup>
+      <MenuSheets {...props} />
+    </SheetGroup>
   );
 }

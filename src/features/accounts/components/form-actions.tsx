@@ -8,7 +8,6 @@ import type { Calculation } from "@/domain/accounts/calculation";
 import { summarizeAccount } from "@/domain/accounts/summarize-account";
 import { formatHeadline } from "@/shared/catalogue/headline";
 import { Button } from "@/shared/components/button";
-import { Row } from "@/shared/components/stack";
 import { LiveFigure } from "@/shared/forms/live-figure";
 
 import { useAccountUpdate } from "../hooks/use-account-update";
@@ -56,10 +55,8 @@ export function FormActions({ calculation }: FormActionsProps): ReactElement {
   return (
     <>
       <LiveFigure figure={calculation && formatHeadline(summarizeAccount(calculation))} />
-      <Row flexGrow={1} flexWrap="wrap" maxWidth="100%" gap="$2">
-        {account && <SaveButton account={account} calculation={calculation} />}
-        <Button label="Calculate" isDisabled={!calculation} fillsRow onPress={openResult} />
-      </Row>
+      {account && <SaveButton account={account} calculation={calculation} />}
+      <Button label="Calculate" isDisabled={!calculation} fillsRow onPress={openResult} />
     </>
   );
 }

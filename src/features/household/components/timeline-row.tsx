@@ -38,7 +38,7 @@ export function TimelineRow({
       <Row gap="$3" paddingHorizontal={CARD_PADDING} paddingVertical={10}>
         {!isLargeText && <DateTile date={date} tone={tone} />}
         <SpreadRow flex={1} columnGap="$2" rowGap={0}>
-          <Column flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH * fontScale}>
+          <Column flexGrow={1} flexShrink={1} width={MIN_TITLE_WIDTH * fontScale}>
             <Text weight="semibold">{title}</Text>
             <Text variant="small" color="$textMuted">
               {isLargeText ? `${formatDayAndMonth(date)} · ${subtitle}` : subtitle}

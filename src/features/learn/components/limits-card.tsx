@@ -13,7 +13,7 @@ export function LimitsCard({ limits }: Pick<Guide, "limits">): ReactElement {
     <Card title="Limits to know">
       <Row flexWrap="wrap" alignItems="flex-start" gap="$4">
         {Object.entries(limits).map(([label, value]) => (
-          <Column key={label} flexGrow={1} flexBasis={isLargeText ? "100%" : "40%"} gap="$half">
+          <Column key={label} flexGrow={1} width={isLargeText ? "100%" : "40%"} gap="$half">
             <Text variant="small" color="$textMuted">
               {label}
             </Text>

@@ -9,62 +9,66 @@ import { Badge } from "@/shared/components/badge";
 import { Button } from "@/shared/components/button";
 import { ListCard } from "@/shared/components/card";
 import { Sheet } from "@/shared/components/sheet";
+import { SheetGroup } from "@/shared/components/sheet-group";
 
 import { AddProfileSheet } from "./add-profile-sheet";
 import { ProfilePill } from "./profile-pill";
 import { ProfileRow } from "./profile-row";
 
-export function ProfileSwitcher(): ReactElement {
+function SwitcherSheets({ onClose }: { readonly onClose: () => void }): ReactElement {
   const navigation = useStackNavigation();
   const { profiles } = useProfileStore();
   const activeProfile = useActiveProfile();
-  const [openSheet, setOpenSheet] = useState<"switch" | "add" | null>(null);
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-  }
+  const [isAdding, setIsAdding] = useState(false);
 
   function activateProfile({ id }: Profile): void {
-    void attemptWrite(saveSetting("activeProfileId", id).then(closeSheet));
+    void attemptWrite(saveSetting("activeProfileId", id).then(onClose));
   }
 
   function openProfiles(): void {
-    closeSheet();
+    onClose();
     navigation.navigate("Profiles");
   }
 
+  if (isAdding) {
+    return <AddProfileSheet onAdded={activateProfile} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      title="Switch profile"
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Manage" variant="secondary" fillsRow onPress={openProfiles} />
+          <Button label="Add profile" icon="plus" fillsRow onPress={() => setIsAdding(true)} />
+        </>
+      }
+    >
+      <ListCard>
+        {profiles.map((profile) => (
+          <ProfileRow
+            key={profile.id}
+            profile={profile}
+            trailing={profile.id === activeProfile.id && <Badge label="Current" />}
+            onPress={() => activateProfile(profile)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+export function ProfileSwitcher(): ReactElement {
+  const activeProfile = useActiveProfile();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ProfilePill profile={activeProfile} onPress={() => setOpenSheet("switch")} />
-      {openSheet === "switch" && (
-        <Sheet
-          title="Switch profile"
-          onClose={closeSheet}
-          footer={
-            <>
-              <Button label="Manage" variant="secondary" fillsRow onPress={openProfiles} />
-              <Button
-                label="Add profile"
-                icon="plus"
-                fillsRow
-                onPress={() => setOpenSheet("add")}
-              />
-            </>
-          }
-        >
-          <ListCard>
-            {profiles.map((profile) => (
-              <ProfileRow
-                key={profile.id}
-                profile={profile}
-                trailing={profile.id === activeProfile.id && <Badge label="Current" />}
-                onPress={() => activateProfile(profile)}
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+      <ProfilePill profile={activeProfile} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <SheetGroup>
+          <SwitcherSheets onClose={() => setIsOpen(false)} />
+        </SheetGroup>
       )}
-      {openSheet === "add" && <AddProfileSheet onAdded={activateProfile} onClose={closeSheet} />}
     </>
   );
 }

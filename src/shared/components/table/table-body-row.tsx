@@ -48,9 +48,17 @@ function CellValue({
   );
 }
 
+/** What a screen reader says for a row, with each value after its column title. */
+function describeRow({ cells }: TableRow, { columns }: TableLayout): string {
+  return cells.map((cell, index) => (index === 0 ? cell : `${columns[index]} ${cell}`)).join(", ");
+}
+
 function GridRow({ row, layout, isLast, chevron }: RowContentProps): ReactElement {
   return (
     <Row
+      accessible
+      role="group"
+      aria-label={describeRow(row, layout)}
       alignItems="stretch"
       minHeight={chevron ? TOUCH_TARGET : ROW_HEIGHT}
       borderTopWidth={1}

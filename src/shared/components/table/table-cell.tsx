@@ -21,7 +21,8 @@ export function TableCell({ layout, columnIndex, style, children }: TableCellPro
   const { minColumnWidths, highlightedColumnIndex } = layout;
   const cellStyle: ViewStyle = {
     flexGrow: columnIndex === 0 && highlightedColumnIndex !== undefined ? NAME_COLUMN_GROWTH : 1,
-    flexBasis: minColumnWidths[columnIndex],
+    // Not flexBasis: React Native keeps its first value after a change.
+    width: minColumnWidths[columnIndex],
     flexDirection: "row",
     alignItems: "center",
     justifyContent: columnIndex === 0 ? "flex-start" : "flex-end",

@@ -16,6 +16,19 @@ import type { TaxFormValues } from "../../form/tax-form-schema";
 import { useTaxValue } from "../../hooks/use-tax-form";
 import { Footnote } from "../footnote";
 
+/** Each month's entered or projected salary. */
+function listProjectedTexts(monthTexts: readonly string[]): string[] {
+  return projectMonthlySalary(monthTexts.map(readAmount)).map(formatAmountText);
+}
+
+/** The projected salary of each blank month, once any month is entered. */
+function listPlaceholders(monthTexts: readonly string[]): (string | undefined)[] {
+  const hasSalary = monthTexts.some((text) => readAmount(text) !== null);
+  return listProjectedTexts(monthTexts).map((text, monthOffset) =>
+    hasSalary && monthTexts[monthOffset] === "" ? text : undefined,
+  );
+}
+
 interface SalaryMonthFieldProps {
   readonly month: YearMonth;
   readonly monthOffset: number;
@@ -34,15 +47,13 @@ const SalaryMonthField = memo(function SalaryMonthField({
   onFocus,
 }: SalaryMonthFieldProps): ReactElement {
   const handleFocus = useCallback(() => onFocus(monthOffset), [onFocus, monthOffset]);
-  // One keystroke can change eleven placeholders; the typed text and the headline render first.
-  const deferredPlaceholder = useDeferredValue(placeholder);
   return (
     <NumberField
       name={`monthlySalary.${monthOffset}`}
       label={formatMonth(month)}
       unit="rupees"
-      placeholder={deferredPlaceholder}
-      isProjected={deferredPlaceholder !== undefined}
+      placeholder={placeholder}
+      isProjected={placeholder !== undefined}
       isCompact
       autoFocus={autoFocus}
       onFocus={handleFocus}
@@ -53,17 +64,12 @@ const SalaryMonthField = memo(function SalaryMonthField({
 interface MonthShortcutProps {
   readonly monthTexts: string[];
   readonly monthOffset: number;
-  /** The month's entered or projected salary. */
-  readonly salaryText: string;
 }
 
 /** Confirms the projection of a blank month, or copies an entered month to the later ones. */
-function MonthShortcut({
-  monthTexts,
-  monthOffset,
-  salaryText,
-}: MonthShortcutProps): ReactElement | null {
+function MonthShortcut({ monthTexts, monthOffset }: MonthShortcutProps): ReactElement | null {
   const { setValue } = useFormContext<TaxFormValues>();
+  const salaryText = listProjectedTexts(monthTexts)[monthOffset];
   const isBlank = monthTexts[monthOffset] === "";
   const canCopy = readAmount(monthTexts[monthOffset]) !== null && monthOffset < MONTHS_PER_YEAR - 1;
 
@@ -109,9 +115,9 @@ export function SalaryMonthFields({
 }): ReactElement {
   const months = listFinancialYearMonths(useTaxValue("fy"));
   const monthTexts = useTaxValue("monthlySalary");
-  const salaries = monthTexts.map(readAmount);
-  const enteredMonthCount = countEnteredMonths(salaries);
-  const projectedTexts = projectMonthlySalary(salaries).map(formatAmountText);
+  // One keystroke can change eleven placeholders; the typed text and the headline render first.
+  const placeholders = listPlaceholders(useDeferredValue(monthTexts));
+  const enteredMonthCount = countEnteredMonths(monthTexts.map(readAmount));
   const hasSalary = enteredMonthCount > 0;
   const [activeOffset, setActiveOffset] = useState(
     focusedMonth ? months.indexOf(focusedMonth) : enteredMonthCount - 1,
@@ -124,18 +130,12 @@ export function SalaryMonthFields({
           <SalaryMonthField
             month={month}
             monthOffset={monthOffset}
-            placeholder={
-              hasSalary && monthTexts[monthOffset] === "" ? projectedTexts[monthOffset] : undefined
-            }
+            placeholder={placeholders[monthOffset]}
             autoFocus={month === focusedMonth}
             onFocus={setActiveOffset}
           />
           {hasSalary && monthOffset === activeOffset && (
-            <MonthShortcut
-              monthTexts={monthTexts}
-              monthOffset={monthOffset}
-              salaryText={projectedTexts[monthOffset]}
-            />
+            <MonthShortcut monthTexts={monthTexts} monthOffset={monthOffset} />
           )}
         </Fragment>
       ))}
