@@ -5,7 +5,7 @@ module.exports = {
   ...config,
   platforms: ["ios", "android", "web"],
   icon: undefined,
-  web: { favicon: `../${config.web.favicon}` },
+  web: { favicon: require.resolve(`../${config.web.favicon}`) },
   android: { package: config.android.package },
   plugins: [],
 };

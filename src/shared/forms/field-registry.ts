@@ -15,7 +15,7 @@ export interface FieldRegistry {
   readonly registerField: (field: RegisteredField) => () => void;
   readonly registerLabel: (name: string, label: string) => void;
   readonly getFieldLabel: (name: string) => string | undefined;
-  readonly scrollToFocusedField: () => Promise<void>;
+  readonly scrollToField: (field: RegisteredField) => Promise<void>;
   /** Dismisses the keyboard after the last field. */
   readonly focusNextField: () => Promise<void>;
 }
@@ -37,7 +37,7 @@ interface FieldRegistration extends RegisteredField {
 
 /** Adds a text input to the enclosing form's Next order and keyboard scrolling. */
 export function useFieldRegistration(autoFocus = false): FieldRegistration {
-  const { registerField, focusNextField, scrollToFocusedField } = useFieldRegistry();
+  const { registerField, focusNextField, scrollToField } = useFieldRegistry();
   const inputRef = useRef<TextInput>(null);
   const frameRef = useRef<View>(null);
   useEffect(() => registerField({ inputRef, frameRef }), [registerField]);
@@ -52,7 +52,7 @@ export function useFieldRegistration(autoFocus = false): FieldRegistration {
   return {
     inputRef,
     frameRef,
-    handleFocus: () => void scrollToFocusedField(),
+    handleFocus: () => void scrollToField({ inputRef, frameRef }),
     returnKeyProps: {
       // On an iOS number pad, returnKeyType would add a second toolbar below KeyboardToolbar.
       returnKeyType: Platform.select({ android: "next" }),

@@ -1,14 +1,17 @@
-import { renderHook } from "@testing-library/react-native";
+import { act, renderHook } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 
 import { useFormScrolling } from "./use-form-scrolling";
 
-function renderScrolling({ viewportHeight = 300 } = {}) {
+function renderScrolling() {
   const scrolling = renderHook(useFormScrolling).result.current;
   scrolling.scrollRef.current = { scrollTo: jest.fn() };
   scrolling.contentRef.current = {};
-  scrolling.scrollHandlers.onLayout({ nativeEvent: { layout: { height: viewportHeight } } });
   return scrolling;
+}
+
+async function resizeViewport({ scrollHandlers }, height) {
+  await act(async () => scrollHandlers.onLayout({ nativeEvent: { layout: { height } } }));
 }
 
 /** Registers a field that is 44 high, and returns its input. */
@@ -23,20 +26,20 @@ function addField({ registry }, { top, isFocused = false }) {
 }
 
 it("scrolls a focused field out from under the keyboard", async () => {
-  const scrolling = renderScrolling({ viewportHeight: 300 });
+  const scrolling = renderScrolling();
   addField(scrolling, { top: 500, isFocused: true });
 
-  await scrolling.registry.scrollToFocusedField();
+  await resizeViewport(scrolling, 300);
 
   expect(scrolling.scrollRef.current.scrollTo).toHaveBeenCalledWith({ y: 300 });
 });
 
 it("keeps the scroll offset when the focused field is visible", async () => {
-  const scrolling = renderScrolling({ viewportHeight: 300 });
+  const scrolling = renderScrolling();
   scrolling.scrollHandlers.onScroll({ nativeEvent: { contentOffset: { y: 400 } } });
   addField(scrolling, { top: 500, isFocused: true });
 
-  await scrolling.registry.scrollToFocusedField();
+  await resizeViewport(scrolling, 300);
 
   expect(scrolling.scrollRef.current.scrollTo).toHaveBeenCalledWith({ y: 400 });
 });

@@ -70,9 +70,8 @@ export function useFormScrolling(): FormScrolling {
       },
       registerLabel: (name, label) => void labelsRef.current.set(name, label),
       getFieldLabel: (name) => labelsRef.current.get(name),
-      scrollToFocusedField: async () => {
-        const field = [...fieldsRef.current].find(isFieldFocused);
-        if (field && contentRef.current) {
+      scrollToField: async (field) => {
+        if (contentRef.current) {
           const span = await measureField(field, contentRef.current);
           scrollRef.current?.scrollTo({ y: calculateScrollOffset(span, viewportRef.current) });
         }
@@ -102,7 +101,10 @@ export function useFormScrolling(): FormScrolling {
     scrollHandlers: {
       onLayout: (event) => {
         viewportRef.current.height = event.nativeEvent.layout.height;
-        void registry.scrollToFocusedField();
+        const focusedField = [...fieldsRef.current].find(isFieldFocused);
+        if (focusedField) {
+          void registry.scrollToField(focusedField);
+        }
       },
       onScroll: (event) => {
         viewportRef.current.top = event.nativeEvent.contentOffset.y;
