@@ -95,7 +95,7 @@ test("Savings with a balance before the start date", async ({ app }) => {
   await app.pressButton(/^Already running/);
   await app.replaceText("Balance", "250000");
 
-  await app.selectDate("Balance as of", "2026-12-09");
+  await app.selectDate("Balance date", "2026-12-09");
 
   await expect(app.getControl("button", "Start on 9 Dec 2026")).toBeVisible();
   await app.inspectScreen("deposits-savings-early-balance");
@@ -110,4 +110,14 @@ test("SCSS with an extension and a year's payouts", async ({ app }) => {
 
   await expect(app.getText("1 Jul 2027")).toBeVisible();
   await app.inspectScreen("deposits-scss-extended");
+});
+
+test("an existing SSY account opened mid-year", async ({ app }) => {
+  await openCalculator(app, "Sukanya Samriddhi");
+  await app.selectDate("Start date", "2020-10-10");
+
+  await app.pressButton("Calculate");
+
+  await expect(app.getText(/^You make 16 deposits within 15 years of opening/)).toBeVisible();
+  await app.inspectScreen("deposits-ssy-existing-result");
 });

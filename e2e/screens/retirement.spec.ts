@@ -43,7 +43,7 @@ test("EPF with a balance dated before the start date", async ({ app }) => {
   await app.pressButton(/^Contributions/);
   await app.pressButton(/^Already running/);
   await app.replaceText("Balance", "600000");
-  await app.selectDate("Balance as of", "2026-12-31");
+  await app.selectDate("Balance date", "2026-12-31");
   await app.inspectScreen("retirement-epf-early-balance-form");
 
   await app.pressButton("Start on 31 Dec 2026");

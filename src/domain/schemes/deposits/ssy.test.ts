@@ -35,6 +35,30 @@ describe("SSY", () => {
     expect(ledger.entries.findLast((entry) => entry.contribution > 0).date).toBe("2042-01-05");
   });
 
+  it("fits 16 April deposits before the 15th anniversary of an account opened in October", () => {
+    const result = calculateSsy({ ...SSY, startDate: "2020-10-10", isExistingAccount: true });
+
+    expect(result).toMatchObject({ depositCount: 16, lastDepositDate: "2035-04-05" });
+  });
+
+  it.each([
+    ["YEARLY", false],
+    ["YEARLY", true],
+    ["MONTHLY", false],
+    ["MONTHLY", true],
+  ])(
+    "reports the ledger's deposits for frequency=%s, isExistingAccount=%s",
+    (frequency, isExistingAccount) => {
+      const result = calculateSsy({ ...SSY, deposit: 1000, frequency, isExistingAccount });
+
+      const deposits = result.ledger.entries.filter((entry) => entry.contribution > 0);
+      expect(result).toMatchObject({
+        depositCount: deposits.length,
+        lastDepositDate: deposits.at(-1).date,
+      });
+    },
+  );
+
   it("reports the girl's age at maturity", () => {
     expect(calculateSsy(SSY).girlAgeAtMaturity).toBe(24);
   });

@@ -22,6 +22,7 @@ export interface SwpResult extends SchemeResult {
   readonly depletionDate: IsoDate | null;
   /** Includes a last, partial withdrawal. */
   readonly withdrawalCount: number;
+  readonly lastWithdrawal: number;
 }
 
 export function buildSwpLedger(input: SwpInput): Ledger {
@@ -30,9 +31,11 @@ export function buildSwpLedger(input: SwpInput): Ledger {
 
 export function calculateSwp(input: SwpInput): SwpResult {
   const result = buildSchemeResult(buildSwpLedger(input));
+  const withdrawals = result.ledger.entries.filter((entry) => entry.payout > 0);
   return {
     ...result,
     depletionDate: result.finalBalance === 0 ? result.endDate : null,
-    withdrawalCount: result.ledger.entries.filter((entry) => entry.payout > 0).length,
+    withdrawalCount: withdrawals.length,
+    lastWithdrawal: withdrawals.at(-1)?.payout ?? 0,
   };
 }

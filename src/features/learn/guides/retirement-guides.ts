@@ -34,7 +34,7 @@ export function buildNpsGuide({ today, taxRules, getPresetRate }: GuideContext):
       "Your contributions grow like a SIP, at the return you expect. The total is your corpus.",
       "At exit, a share of the corpus buys the annuity.",
     ],
-    formula: "Pension = annuity × annuity rate ÷ 12",
+    formula: "Pension = annuity × its rate ÷ 12",
     example: {
       scenario: `You pay ${formatRupees(input.monthlyContribution)} a month from age ${input.age} to ${input.exitAge} and earn ${preset.rate}%. Then ${input.annuityPercent}% buys an annuity that pays ${input.annuityRate}%.`,
       rows: {

@@ -31,10 +31,10 @@ export function PassbookSection(): ReactElement {
       <NumberField
         name="passbookBalance.amount"
         label="Balance"
-        hint="From your passbook or statement"
+        hint="From your statement"
         unit="rupees"
       />
-      <DateField name="passbookBalance.date" label="Balance as of" maximumDate={today} />
+      <DateField name="passbookBalance.date" label="Balance date" maximumDate={today} />
     </CollapsibleSection>
   );
 }

@@ -38,8 +38,8 @@ function ScssFormFields(): ReactElement {
         <ExtendedTermField rules={RULES} />
         <DateField name="startDate" label="Start date" />
       </Card>
-      <Notice icon="human-cane">
-        You can open SCSS from age 60, from 55 if retired, or from 50 after defence service.
+      <Notice icon="human-cane" title="Who may join">
+        Residents from age 60, from 55 if retired, or from 50 after defence service.
       </Notice>
     </>
   );
@@ -57,7 +57,7 @@ function ScssResultSections({
       </Notice>
       {input.tenureYears > RULES.tenureYears && (
         <Notice tone="warning">
-          An extension takes the rate in force then. These figures assume it is still{" "}
+          An extension earns the rate on offer when it starts. These figures assume it is still{" "}
           {formatPercent(input.annualRate)}.
         </Notice>
       )}

@@ -15,6 +15,7 @@ import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { checkResultLimit } from "../check-result-limit";
 import { OptionalSections } from "../components/optional-sections";
+import { UnusedDeductionNotice } from "../components/unused-deduction-notice";
 import { isOpenedBeforePassbook } from "../passbook-form";
 import type { DefaultsContext, SchemeDefinition } from "../scheme-definition";
 import { describeElss, describeSlab, ElssResultSections } from "./elss-result";
@@ -90,11 +91,16 @@ function TaxSavingSection(): ReactElement {
   );
 }
 
-function ElssFormFields(): ReactElement {
+function ElssFormFields({ yearlyAmount }: Pick<DefaultsContext, "yearlyAmount">): ReactElement {
   const amountField =
     useWatch({ name: "frequency" }) === "MONTHLY" ? MONTHLY_FIELD : ONE_TIME_FIELD;
   return (
     <>
+      {yearlyAmount !== undefined && (
+        <UnusedDeductionNotice sectionName="80C" unusedAmount={yearlyAmount}>
+          Invest it by 31 March to count this year.
+        </UnusedDeductionNotice>
+      )}
       <Card>
         <ChoiceField
           name="frequency"

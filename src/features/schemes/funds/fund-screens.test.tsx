@@ -43,7 +43,7 @@ describe("SIP", () => {
   it("moves the start date to an earlier balance date in one press", async () => {
     await pressButton(user, /^Already running/);
     await replaceText(user, "Balance", "3 lakh");
-    await selectDate(user, "Balance as of", "2026-12-31");
+    await selectDate(user, "Balance date", "2026-12-31");
 
     await pressButton(user, "Start on 31 Dec 2026");
     await pressButton(user, "Calculate");
@@ -74,7 +74,9 @@ describe("SWP", () => {
     await replaceText(user, "Monthly withdrawal", "60000");
     await pressButton(user, "Calculate");
 
-    expect(screen.getByText(/runs out in Jan 2037, after 121 withdrawals/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/runs out in Jan 2037, after 121 withdrawals\. The last is ₹48,261/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -30,7 +30,8 @@ function DurationNotice({ result }: { readonly result: SwpResult }): ReactElemen
   ) : (
     <Notice tone="warning" icon="alert-outline">
       Your money runs out in <Strong>{formatMonth(result.depletionDate)}</Strong>, after{" "}
-      {withdrawals}. Withdraw less to make it last longer.
+      {withdrawals}. The last is {formatRupees(result.lastWithdrawal)}. Withdraw less to make it
+      last longer.
     </Notice>
   );
 }

@@ -37,10 +37,11 @@ const SERIES: readonly ChartSeries[] = [
 
 export function EligibilityNotice({ result }: { readonly result: GratuityResult }): ReactElement {
   const service = formatPeriod(result.service);
+  const countedService = formatCount(result.countedYears, "year");
   return result.isEligible ? (
     <Notice tone="success" icon="check-circle-outline">
-      You qualify. Your service of {service} counts as{" "}
-      <Strong>{formatCount(result.countedYears, "year")}</Strong>.
+      You qualify with <Strong>{service}</Strong> of service
+      {service !== countedService && `, which counts as ${countedService}`}.
     </Notice>
   ) : (
     <Notice tone="warning" icon="alert-outline" title="Not eligible">

@@ -12,7 +12,6 @@ import {
   type NpsResult,
 } from "@/domain/schemes/retirement/nps";
 import { Card } from "@/shared/components/card";
-import { Notice } from "@/shared/components/notice";
 import { Strong } from "@/shared/components/text";
 import { formatAmountText, formatPercent, formatRupees } from "@/shared/format/numbers";
 import { ChoiceField } from "@/shared/forms/choice-field";
@@ -31,10 +30,11 @@ import { useParsedInput } from "@/shared/forms/use-parsed-input";
 import { checkResultLimit } from "../check-result-limit";
 import { OptionalSections } from "../components/optional-sections";
 import { PresetRateField } from "../components/preset-rate-field";
+import { UnusedDeductionNotice } from "../components/unused-deduction-notice";
 import { RETURN_SLIDER, StepUpSection } from "../funds/fund-fields";
 import { stepUpSchema } from "../funds/fund-form";
 import { formatPassbookValues, passbookFormSchema } from "../passbook-form";
-import type { SchemeDefinition } from "../scheme-definition";
+import type { DefaultsContext, SchemeDefinition } from "../scheme-definition";
 import { AgeField } from "./age-field";
 import { describeNps, NpsResultSections, SECTOR_LABELS } from "./nps-result";
 import { checkAgeTerm, createJoiningAgeSchema } from "./retirement-form";
@@ -95,20 +95,16 @@ function PensionSection(): ReactElement {
   );
 }
 
-function UnusedDeductionNotice({ unusedAmount }: { readonly unusedAmount: number }): ReactElement {
-  const contribution = solveContributionByYearEnd(unusedAmount, useToday());
-  return (
-    <Notice tone="success" icon="trending-down">
-      <Strong>{formatRupees(contribution)} a month</Strong> from today fills your{" "}
-      {formatRupees(unusedAmount)} of tax room by 31 March.
-    </Notice>
-  );
-}
-
-function NpsFormFields({ yearlyAmount }: { readonly yearlyAmount?: number }): ReactElement {
+function NpsFormFields({ yearlyAmount }: Pick<DefaultsContext, "yearlyAmount">): ReactElement {
+  const today = useToday();
   return (
     <>
-      {yearlyAmount !== undefined && <UnusedDeductionNotice unusedAmount={yearlyAmount} />}
+      {yearlyAmount !== undefined && (
+        <UnusedDeductionNotice sectionName="80CCD(1B)" unusedAmount={yearlyAmount}>
+          <Strong>{formatRupees(solveContributionByYearEnd(yearlyAmount, today))} a month</Strong>{" "}
+          from today fills it by 31 March. The result assumes you keep paying it.
+        </UnusedDeductionNotice>
+      )}
       <Card>
         <NumberField
           name="monthlyContribution"

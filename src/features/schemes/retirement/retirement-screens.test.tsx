@@ -55,6 +55,18 @@ describe("gratuity", () => {
     expect(screen.getByText(/You qualify if your last day is 31 May 2027/)).toBeOnTheScreen();
   });
 
+  it("states whole years of service once", () => {
+    expect(screen.getByText("You qualify with 10 years of service.")).toBeOnTheScreen();
+  });
+
+  it("states the counted years when service is rounded", async () => {
+    await selectDate(user, "Joining date", "2017-06-10");
+
+    expect(
+      screen.getByText("You qualify with 9 years 7 months of service, which counts as 10 years."),
+    ).toBeOnTheScreen();
+  });
+
   it("shows the amount above the cap", async () => {
     await replaceText(user, "Monthly basic + DA", "520000");
     await pressButton(user, "Calculate");

@@ -9,6 +9,7 @@ import { Column, Divider } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { showErrorToast, showToast } from "@/shared/components/toast-store";
 import type { Figure } from "@/shared/format/figure";
+import { useLayout } from "@/shared/theme/use-layout";
 
 // On a phone, Tamagui discards `userSelect` as a prop and passes it through in `style`.
 const SELECTABLE_TEXT = { userSelect: "text" } as const;
@@ -29,12 +30,15 @@ async function copyText(text: string, confirmation: string): Promise<void> {
 }
 
 function MailField({ label, value }: Figure): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <Column gap="$half">
       <Text variant="caption" color="$textMuted">
         {label}
       </Text>
-      <Text style={SELECTABLE_TEXT}>{value}</Text>
+      <Text variant={isLargeText ? "small" : undefined} style={SELECTABLE_TEXT}>
+        {value}
+      </Text>
     </Column>
   );
 }

@@ -11,8 +11,8 @@ import { ValueRow } from "@/shared/components/value-row";
 import { formatDate } from "@/shared/format/dates";
 import { formatCount, formatRupees } from "@/shared/format/numbers";
 
-const SERIES: readonly ChartSeries[] = [{ label: "Paid to you", color: "chartGain" }];
-const AMOUNT_TITLES = ["Paid to you", "Total so far"];
+const SERIES: readonly ChartSeries[] = [{ label: "Payout", color: "chartGain" }];
+const AMOUNT_TITLES = ["Payout", "So far"];
 
 interface PayoutProps {
   readonly result: SchemeResult;

@@ -76,12 +76,7 @@ export function FdFormFields(): ReactElement {
         {isBank ? (
           <BankTermFields />
         ) : (
-          <ChoiceField
-            name="timeDepositYears"
-            label="Term"
-            options={TIME_DEPOSIT_OPTIONS}
-            appearance="chips"
-          />
+          <ChoiceField name="timeDepositYears" label="Term" options={TIME_DEPOSIT_OPTIONS} />
         )}
         <DateField name="startDate" label="Start date" />
       </Card>

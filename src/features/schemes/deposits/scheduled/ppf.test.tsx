@@ -62,6 +62,25 @@ it("makes the first deposit on a past start date of this financial year", async 
   expect(screen.getByText(/First on 10 Apr 2026/)).toBeOnTheScreen();
 });
 
+it("warns about past years for a start date in an earlier financial year", async () => {
+  const user = await renderCalculator("PPF");
+  await selectDate(user, "Start date", "2026-03-31");
+
+  await pressButton(user, "Calculate");
+
+  expect(screen.getByText(/^Past years/)).toBeOnTheScreen();
+});
+
+it("omits the past-years warning for a start date in this financial year", async () => {
+  const user = await renderCalculator("PPF");
+  await selectDate(user, "Start date", "2026-04-01");
+
+  await pressButton(user, "Calculate");
+
+  expect(screen.getByText("Matures 31 Mar 2042")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Past years/)).not.toBeOnTheScreen();
+});
+
 it("converts the maximum deposit when the frequency changes", async () => {
   const user = await renderCalculator("PPF");
 

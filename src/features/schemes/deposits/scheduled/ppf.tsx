@@ -6,14 +6,13 @@ import { roundUpToYearlyDeposit } from "@/domain/schemes/deposits/deposit-limits
 import { DEPOSIT_RULES } from "@/domain/schemes/deposits/deposit-rules";
 import { calculatePpf, type PpfInput, type PpfResult } from "@/domain/schemes/deposits/ppf";
 import { Card, ListCard } from "@/shared/components/card";
-import { Notice } from "@/shared/components/notice";
-import { Strong } from "@/shared/components/text";
 import { formatDate } from "@/shared/format/dates";
 import { formatRupees } from "@/shared/format/numbers";
 import { ToggleField } from "@/shared/forms/toggle-field";
 import { useParsedField } from "@/shared/forms/use-parsed-field";
 
 import { PassbookSection } from "../../components/passbook-section";
+import { UnusedDeductionNotice } from "../../components/unused-deduction-notice";
 import type { DefaultsContext, SchemeDefinition, SchemeDescription } from "../../scheme-definition";
 import { checkRunningAccount } from "../check-running-account";
 import { DepositRateField, ExtendedTermField } from "../components/deposit-fields";
@@ -89,10 +88,11 @@ function PpfFormFields({ yearlyAmount }: Pick<DefaultsContext, "yearlyAmount">):
   return (
     <>
       {yearlyAmount !== undefined && (
-        <Notice tone="success" icon="scale-balance">
-          You have <Strong>{formatRupees(yearlyAmount)}</Strong> left under 80C. Deposit it by 31
-          March to count this year.
-        </Notice>
+        <UnusedDeductionNotice sectionName="80C" unusedAmount={yearlyAmount}>
+          Deposit it by 31 March to count this year. PPF takes{" "}
+          {formatRupees(RULES.minYearlyDeposit)} or more, in steps of{" "}
+          {formatRupees(RULES.depositMultiple)}.
+        </UnusedDeductionNotice>
       )}
       <Card>
         <ScheduledDepositFields rules={RULES} />
@@ -102,8 +102,8 @@ function PpfFormFields({ yearlyAmount }: Pick<DefaultsContext, "yearlyAmount">):
         <ScheduledStartDateField />
       </Card>
       <ListCard>
-        <PassbookSection />
         <TimingSection cutoffDay={RULES.cutoffDay} />
+        <PassbookSection />
       </ListCard>
     </>
   );

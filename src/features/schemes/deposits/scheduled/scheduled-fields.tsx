@@ -72,7 +72,7 @@ export function ScheduledStartDateField(): ReactElement {
     <DateField
       name="startDate"
       label="Start date"
-      hint={isExistingAccount ? "Runs to its legal maturity" : "When the account is opened"}
+      hint={isExistingAccount ? "Runs to its legal maturity" : "Earlier if already open"}
       onChange={handleChange}
     />
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { useToday } from "@/core/services/use-today";
+import { getFinancialYear } from "@/domain/calendar/financial-year";
 import type { ScheduledDepositInput } from "@/domain/schemes/deposits/deposit-schedule";
 import type { SchemeResult } from "@/domain/schemes/scheme-result";
 import { Notice } from "@/shared/components/notice";
@@ -15,9 +17,10 @@ export function ScheduledSections({
   input,
   result,
 }: SchemeResultProps<ScheduledDepositInput, SchemeResult>): ReactElement {
+  const hasPastYears = getFinancialYear(input.startDate) < getFinancialYear(useToday());
   return (
     <>
-      {input.isExistingAccount && input.passbookBalance === null && (
+      {hasPastYears && input.passbookBalance === null && (
         <Notice tone="warning" icon="book-open-outline">
           Past years use the same deposit and {formatPercent(input.annualRate)} too. For a closer
           figure, go back and enter your passbook balance.

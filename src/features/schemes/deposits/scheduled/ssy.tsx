@@ -56,8 +56,8 @@ function SsyFormFields(): ReactElement {
         <ScheduledStartDateField />
       </Card>
       <ListCard>
-        <PassbookSection />
         <TimingSection cutoffDay={RULES.cutoffDay} />
+        <PassbookSection />
       </ListCard>
     </>
   );
@@ -70,7 +70,8 @@ function SsyResultSections({
   return (
     <>
       <Notice tone="success" icon="human-female-girl">
-        You deposit for {RULES.depositYears} years, and she gets the money at about{" "}
+        You make {result.depositCount} deposits within {RULES.depositYears} years of opening, the
+        last on {formatDate(result.lastDepositDate)}. She gets the money at about{" "}
         <Strong>age {result.girlAgeAtMaturity}</Strong>, if the rate stays at{" "}
         {formatPercent(input.annualRate)}.
       </Notice>
