@@ -28,7 +28,7 @@ interface YearByYearCardProps {
   readonly years: readonly YearFigures[];
 }
 
-/** A bar chart above a collapsed table, with one bar and one row for each year. */
+/** A bar chart above a collapsed table, with a bar and a row per year. A single year has no chart. */
 export function YearByYearCard({
   yearTitle,
   series,
@@ -45,10 +45,11 @@ export function YearByYearCard({
     cells: [label, ...amounts.map(formatRupees)],
     getDetailRows,
   }));
+  const hasChart = years.length > 1;
   return (
-    <Card title="Year by year" trailing={<Legend series={series} />}>
+    <Card title="Year by year" trailing={hasChart && <Legend series={series} />}>
       <Deferred>
-        <BarChart series={series} bars={bars} summary={summary} />
+        {hasChart && <BarChart series={series} bars={bars} summary={summary} />}
         <Table columns={[yearTitle, ...amountTitles]} rows={rows} preview={{ rowNoun: "years" }} />
       </Deferred>
     </Card>

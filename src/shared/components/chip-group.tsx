@@ -48,6 +48,7 @@ export function Chip({ label, isSelected, isDisabled, onPress }: ChipProps): Rea
           variant="small"
           weight={isSelected ? "semibold" : "medium"}
           color={isSelected ? "$primary" : "$textMuted"}
+          textAlign="center"
           flexShrink={1}
         >
           {label}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { ColorName } from "@/shared/theme/colors";
+import { useLayout } from "@/shared/theme/use-layout";
 
 import { Icon, type IconName } from "./icon";
 import { Row } from "./stack";
@@ -18,8 +19,10 @@ interface LinkButtonProps {
   readonly onPress: () => void;
 }
 
-// The touch target overlaps the neighbouring gaps, so the link occupies about one line of text.
-const TARGET_OVERLAP = { marginVertical: -10, maxWidth: "100%" } as const;
+const ICON_SIZE = 16;
+
+// The touch target overlaps the neighbouring gaps, so the link occupies about the height of its text.
+const TARGET_OVERLAP = { marginVertical: -10, paddingVertical: 10, maxWidth: "100%" } as const;
 
 export function LinkButton({
   label,
@@ -30,10 +33,11 @@ export function LinkButton({
   isSmall,
   onPress,
 }: LinkButtonProps): ReactElement {
+  const iconSize = ICON_SIZE * useLayout().iconScale;
   return (
     <Touchable aria-label={accessibleLabel} onPress={onPress} style={TARGET_OVERLAP}>
       <Row gap="$1">
-        {icon && <Icon name={icon} color={color} size={16} />}
+        {icon && <Icon name={icon} color={color} size={iconSize} />}
         <Text
           variant={isSmall ? "small" : undefined}
           weight="semibold"
@@ -42,7 +46,7 @@ export function LinkButton({
         >
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} color={color} size={16} />}
+        {trailingIcon && <Icon name={trailingIcon} color={color} size={iconSize} />}
       </Row>
     </Touchable>
   );

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 
+import { preventFigureBreaks } from "@/shared/format/line-breaks";
 import { TONES, type Tone } from "@/shared/theme/tones";
+import { useLayout } from "@/shared/theme/use-layout";
 
 import { Icon, type IconName } from "./icon";
 import { LinkButton } from "./link-button";
@@ -18,6 +20,7 @@ interface NoticeProps {
   readonly icon?: IconName;
   readonly title?: string;
   readonly action?: Action;
+  readonly actionIcon?: IconName;
   /** Inline text; `Strong` marks its figures. */
   readonly children: ReactNode;
 }
@@ -27,9 +30,11 @@ export function Notice({
   icon = "information-outline",
   title,
   action,
+  actionIcon = "chevron-right",
   children,
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
+  const { iconScale } = useLayout();
   return (
     <Row
       alignItems="flex-start"
@@ -38,17 +43,21 @@ export function Notice({
       borderRadius="$input"
       backgroundColor={`$${background}`}
     >
-      <Icon name={icon} color={foreground} size={18} />
+      <Icon name={icon} color={foreground} size={18 * iconScale} />
       <Column flex={1} gap="$half">
         {title !== undefined && (
           <Text variant="small" weight="semibold">
-            {title}
+            {preventFigureBreaks(title)}
           </Text>
         )}
-        <Text variant="small">{children}</Text>
+        <Text variant="small">
+          {Children.map(children, (child) =>
+            typeof child === "string" ? preventFigureBreaks(child) : child,
+          )}
+        </Text>
         {action && (
           <Row paddingTop="$1">
-            <LinkButton {...action} color={foreground} trailingIcon="chevron-right" isSmall />
+            <LinkButton {...action} color={foreground} trailingIcon={actionIcon} isSmall />
           </Row>
         )}
       </Column>

@@ -25,7 +25,7 @@ export function ValueRow({
   const { fontScale } = useLayout();
   const variant = isTotal ? undefined : "small";
   return (
-    <SpreadRow accessible alignItems="flex-start" rowGap={0}>
+    <SpreadRow accessible justifyContent="flex-end" alignItems="flex-start" rowGap={0}>
       <Column flexGrow={1} flexShrink={1} width={MIN_LABEL_WIDTH * fontScale}>
         <Text
           variant={variant}

@@ -77,7 +77,7 @@ export function FieldRow({
 }: FieldLabelProps & { readonly children: ReactNode }): ReactElement {
   const { fontScale } = useLayout();
   return (
-    <SpreadRow>
+    <SpreadRow justifyContent="flex-end">
       <FieldLabel {...labelProps} flexGrow={1} flexShrink={1} width={MIN_LABEL_WIDTH * fontScale} />
       {children}
     </SpreadRow>

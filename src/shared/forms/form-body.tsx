@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Row } from "@/shared/components/stack";
@@ -19,11 +19,17 @@ interface FormBodyProps {
   readonly footer?: ReactNode;
   /** Takes the height of the content, and not all the free height. */
   readonly isContentSized?: boolean;
+  readonly onFooterLayout?: (event: LayoutChangeEvent) => void;
   readonly children: ReactNode;
 }
 
 /** The scrolling content and footer of a screen or sheet. Its parent avoids the keyboard. */
-export function FormBody({ footer, isContentSized, children }: FormBodyProps): ReactElement {
+export function FormBody({
+  footer,
+  isContentSized,
+  onFooterLayout,
+  children,
+}: FormBodyProps): ReactElement {
   const { registry, scrollRef, contentRef, scrollHandlers } = useFormScrolling();
   const isKeyboardVisible = useKeyboardVisibility();
   const insets = useSafeAreaInsets();
@@ -48,19 +54,21 @@ export function FormBody({ footer, isContentSized, children }: FormBodyProps): R
         </View>
       </ScrollView>
       {footer && (
-        <Row
-          flexWrap="wrap"
-          columnGap="$3"
-          rowGap="$2"
-          paddingHorizontal={GUTTER}
-          paddingTop="$3"
-          paddingBottom={SPACE[3] + bottomInset}
-          borderTopWidth={1}
-          borderColor="$border"
-          backgroundColor="$surface"
-        >
-          {footer}
-        </Row>
+        <View onLayout={onFooterLayout}>
+          <Row
+            flexWrap="wrap"
+            columnGap="$3"
+            rowGap="$2"
+            paddingHorizontal={GUTTER}
+            paddingTop="$3"
+            paddingBottom={SPACE[3] + bottomInset}
+            borderTopWidth={1}
+            borderColor="$border"
+            backgroundColor="$surface"
+          >
+            {footer}
+          </Row>
+        </View>
       )}
       {isKeyboardVisible && <KeyboardToolbar />}
     </FieldRegistryContext>

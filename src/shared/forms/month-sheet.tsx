@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 
 import { buildYearMonth, getYear, MONTHS_PER_YEAR, type YearMonth } from "@/domain/calendar/dates";
-import { Chip } from "@/shared/components/chip-group";
 import { IconButton } from "@/shared/components/icon-button";
 import { Sheet } from "@/shared/components/sheet";
-import { Column, Row } from "@/shared/components/stack";
+import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { formatShortMonthName } from "@/shared/format/dates";
+
+import { MonthGrid } from "./month-grid";
 
 const YEAR_JUMP = 5;
 
@@ -66,24 +67,14 @@ export function MonthSheet({
           onPress={() => setRequestedYear(year + YEAR_JUMP)}
         />
       </Row>
-      <Row
-        role="radiogroup"
-        aria-label={`Months of ${year}`}
-        flexWrap="wrap"
-        columnGap="$2"
-        rowGap="$1"
-      >
-        {months.map((month) => (
-          <Column key={month} flexGrow={1} flexBasis="30%">
-            <Chip
-              label={formatShortMonthName(month)}
-              isSelected={month === value}
-              isDisabled={month < minimumMonth || month > maximumMonth}
-              onPress={() => onSelect(month)}
-            />
-          </Column>
-        ))}
-      </Row>
+      <MonthGrid
+        label={`Months of ${year}`}
+        months={months}
+        value={value}
+        formatLabel={formatShortMonthName}
+        isMonthDisabled={(month) => month < minimumMonth || month > maximumMonth}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }

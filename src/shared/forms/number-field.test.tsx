@@ -38,6 +38,16 @@ it("keeps the text as typed while focused", async () => {
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("5000000");
 });
 
+it("shows the singular unit for the value 1", async () => {
+  await renderThemed(
+    <AmountForm amount="1">
+      <NumberField name="amount" label="Term" unit="years" />
+    </AmountForm>,
+  );
+
+  expect(screen.getByText("year", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it("groups the digits on blur", async () => {
   const user = await renderThemed(<AmountForm />);
 

@@ -63,6 +63,11 @@ function getValueInWords(
     : NUMBER_FORMATS[unit].formatWords?.(value);
 }
 
+function getSuffix(unit: NumberUnit, value: number | null): string | undefined {
+  const { suffix, singularSuffix = suffix } = NUMBER_FORMATS[unit];
+  return value === 1 ? singularSuffix : suffix;
+}
+
 function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScale: number): number {
   const { prefix = "", suffix = "" } = NUMBER_FORMATS[unit];
   const textWidth = estimateTextWidth(
@@ -76,11 +81,12 @@ function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScal
 const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactElement {
   const { label, hint, unit, slider, placeholder, autoFocus, text, error, onFocus, onChangeText } =
     props;
-  const { prefix, suffix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
+  const { prefix, inputMode, parseText, formatText } = NUMBER_FORMATS[unit];
   const { inputRef, frameRef, returnKeyProps, handleFocus } = useFieldRegistration(autoFocus);
-  const { fontScale } = useLayout();
+  const { fontScale, isLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const value = getParsedValue(parseText(text));
+  const suffix = getSuffix(unit, value);
 
   // Rewriting a focused native input moves its caret, so digits are grouped only on blur.
   function handleBlur(): void {
@@ -103,7 +109,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}
           style={{
-            width: measureBox(props, fontScale),
+            width: isLargeText ? "100%" : measureBox(props, fontScale),
             maxWidth: "100%",
             pointerEvents: isFocused ? undefined : IDLE_POINTER_EVENTS,
           }}

@@ -8,6 +8,8 @@ export type NumberUnit = "rupees" | "percent" | "years" | "months" | "days" | "m
 interface NumberFormat {
   readonly prefix?: string;
   readonly suffix?: string;
+  /** Replaces `suffix` when the value is 1. */
+  readonly singularSuffix?: string;
   readonly inputMode: "decimal" | "numeric";
   readonly parseText: (text: string) => ParsedNumber;
   readonly formatText: (value: number) => string;
@@ -17,6 +19,7 @@ interface NumberFormat {
 function createIntegerFormat(unit: NumberUnit): NumberFormat {
   return {
     suffix: unit,
+    singularSuffix: unit.replace(/s$/, ""),
     inputMode: "numeric",
     parseText: (text) => parseInteger(text, unit),
     formatText: String,
@@ -38,5 +41,10 @@ export const NUMBER_FORMATS: Record<NumberUnit, NumberFormat> = {
     formatWords: (monthCount) => (monthCount >= 12 ? formatDuration(monthCount) : undefined),
   },
   days: createIntegerFormat("days"),
-  "month number": { ...createIntegerFormat("months"), prefix: "No.", suffix: undefined },
+  "month number": {
+    ...createIntegerFormat("months"),
+    prefix: "No.",
+    suffix: undefined,
+    singularSuffix: undefined,
+  },
 };

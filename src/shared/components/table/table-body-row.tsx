@@ -79,11 +79,38 @@ function GridRow({ row, layout, isLast, chevron }: RowContentProps): ReactElemen
   );
 }
 
+function TitledValue({
+  row,
+  layout,
+  columnIndex,
+}: TableBodyRowProps & { readonly columnIndex: number }): ReactElement {
+  const title = layout.columns[columnIndex];
+  const titleColor = columnIndex === layout.highlightedColumnIndex ? "$success" : "$textMuted";
+  return layout.mode === "list" ? (
+    <SpreadRow justifyContent="flex-end" rowGap={0}>
+      <Text variant="caption" color={titleColor} flexGrow={1} flexShrink={1}>
+        {title}
+      </Text>
+      <CellValue row={row} columnIndex={columnIndex} />
+    </SpreadRow>
+  ) : (
+    <Column flex={1} flexBasis={0}>
+      <Text variant="caption" color={titleColor}>
+        {title}
+      </Text>
+      <CellValue row={row} columnIndex={columnIndex} />
+    </Column>
+  );
+}
+
 function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
   const [nameTitle, ...valueTitles] = layout.columns;
   const [name] = row.cells;
   // Without a header row, a bare "3" or "2026-27" needs its column title.
   const title = /^[\d-]+$/.test(name) ? `${nameTitle} ${name}` : name;
+  const values = valueTitles.map((valueTitle, valueIndex) => (
+    <TitledValue key={valueTitle} row={row} layout={layout} columnIndex={valueIndex + 1} />
+  ));
   return (
     <Column gap="$1" paddingVertical={10} borderTopWidth={1} borderColor="$border">
       <SpreadRow>
@@ -92,19 +119,7 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
         </Text>
         {chevron}
       </SpreadRow>
-      <Row flexWrap="wrap" rowGap="$1">
-        {valueTitles.map((valueTitle, valueIndex) => (
-          <Column key={valueTitle} width={layout.stackedCellWidth}>
-            <Text
-              variant="caption"
-              color={valueIndex + 1 === layout.highlightedColumnIndex ? "$success" : "$textMuted"}
-            >
-              {valueTitle}
-            </Text>
-            <CellValue row={row} columnIndex={valueIndex + 1} />
-          </Column>
-        ))}
-      </Row>
+      {layout.mode === "list" ? values : <Row alignItems="flex-end">{values}</Row>}
     </Column>
   );
 }
@@ -112,7 +127,7 @@ function StackedRow({ row, layout, chevron }: RowContentProps): ReactElement {
 export function TableBodyRow(props: TableBodyRowProps): ReactElement {
   const { row, layout } = props;
   const [isExpanded, setIsExpanded] = useState(false);
-  const RowContent = layout.stackedCellWidth === null ? GridRow : StackedRow;
+  const RowContent = layout.mode === "grid" ? GridRow : StackedRow;
 
   if (!row.getDetailRows) {
     return <RowContent {...props} />;

@@ -13,8 +13,11 @@ export interface TableRow {
 export interface TableLayout {
   readonly columns: readonly string[];
   readonly minColumnWidths: readonly number[];
-  /** The width of each value when the columns do not fit side by side; otherwise `null`. */
-  readonly stackedCellWidth: number | null;
+  /**
+   * `grid` has one line per row. When that is too wide, `stacked` puts the values on one line below
+   * the row name. When that is too wide as well, `list` gives each value a line.
+   */
+  readonly mode: "grid" | "stacked" | "list";
   readonly highlightedColumnIndex?: number;
 }
 
@@ -52,17 +55,19 @@ export function calculateTableLayout(
   availableWidth: number,
   fontScale: number,
 ): TableLayout {
-  const cellPadding = highlightedColumnIndex === undefined ? 0 : SPACE[2];
+  const cellPadding = highlightedColumnIndex === undefined ? SPACE[1] : SPACE[2];
   const minColumnWidths = measureColumns(columns, rows, fontScale).map(
     (width) => width + cellPadding,
   );
   const totalWidth = minColumnWidths.reduce((total, width) => total + width, 0);
   const valueWidths = minColumnWidths.slice(1);
-  const valuesPerLine = Math.min(
-    valueWidths.length,
-    Math.floor(availableWidth / Math.max(...valueWidths)),
-  );
-  const stackedCellWidth =
-    totalWidth > availableWidth ? Math.floor(availableWidth / Math.max(1, valuesPerLine)) : null;
-  return { columns, minColumnWidths, stackedCellWidth, highlightedColumnIndex };
+  const titleWidths = columns
+    .slice(1)
+    .map(
+      (title) => estimateTextWidth(title, FONT_SIZE.caption * fontScale) + CELL_GAP + cellPadding,
+    );
+  const stackedWidth = valueWidths.length * Math.max(...valueWidths, ...titleWidths);
+  const overflowMode = stackedWidth > availableWidth ? "list" : "stacked";
+  const mode = totalWidth > availableWidth ? overflowMode : "grid";
+  return { columns, minColumnWidths, mode, highlightedColumnIndex };
 }

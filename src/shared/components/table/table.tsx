@@ -44,7 +44,7 @@ export function Table({
 
   return (
     <Column>
-      {layout.stackedCellWidth === null && <TableHeader layout={layout} />}
+      {layout.mode === "grid" && <TableHeader layout={layout} />}
       {visibleRows.map((row, index) => (
         <TableBodyRow
           key={row.cells[0]}
