@@ -65,7 +65,7 @@ test("the deduction sections of the tax form", async ({ app }) => {
   await enterYearlySalary(app, "1800000");
   await app.pressButton(/^Old regime deductions/);
   await app.replaceText("80C investments", "180000");
-  await app.selectOption("Yes, 60+");
+  await app.selectOption("60 or over");
   await app.pressButton("Work it out from my rent");
   await app.pressButton(/^New regime deductions/);
   await app.replaceText("Employer NPS", "120000");
@@ -144,4 +144,37 @@ test("the review of amounts from saved accounts", async ({ app }) => {
 
   await expect(app.getControl("radio", "Replace it")).toBeChecked();
   await app.inspectScreen("income-tax-from-accounts");
+});
+
+test("the TDS month prompt in the last week of a month", async ({ app, page }) => {
+  await app.openApp();
+  await page.clock.setSystemTime("2027-01-28T10:00:00+05:30");
+  await page.reload();
+  await app.pressButton("Income tax");
+  await enterYearlySalary(app, "1800000");
+  await app.pressButton(/^Tax already paid/);
+
+  await app.replaceText("TDS on salary", "102000");
+
+  await expect(app.getControl("button", "Calculate")).toBeDisabled();
+  await app.inspectScreen("income-tax-tds-month-required");
+  await app.pressButton("Latest payslip, Choose");
+  await app.inspectScreen("income-tax-tds-month-sheet");
+});
+
+test("a late payment that partly covers interest", async ({ app }) => {
+  await openCalculator(app, "Income tax");
+  await app.selectOption("2025-26");
+  await enterYearlySalary(app, "75000");
+  await app.pressButton(/^Other income/);
+  await app.replaceText("Savings interest", "1600000");
+  await app.pressButton(/^Tax already paid/);
+  await app.pressButton("Add a tax payment");
+  await app.replaceText("Amount paid", "126000");
+  await app.selectDate("Paid on", "2026-01-05");
+
+  await app.pressButton("Calculate");
+
+  await expect(app.getText("Went towards interest")).toBeVisible();
+  await app.inspectScreen("income-tax-result-interest-paid");
 });

@@ -87,7 +87,7 @@ test("Largest loan, with an EMI change every month", async ({ app }) => {
 
   await app.pressButton("Calculate");
 
-  await expect(app.getControl("button", "Show more of 479 EMI changes")).toBeVisible();
+  await expect(app.getControl("button", "Show 40 more of 479 EMI changes")).toBeVisible();
   await app.inspectScreen("loans-largest-result");
 });
 
@@ -101,4 +101,26 @@ test("Saved loan with a long name", async ({ app }) => {
   await app.inspectScreen("loans-saved-result");
   await app.pressButton("Back");
   await app.inspectScreen("loans-saved-form");
+});
+
+test("Toast above the footer of a saved loan's form", async ({ app }) => {
+  await openCalculator(app, "Home loan");
+  await app.pressButton("Calculate");
+  await app.saveAsAccount("Flat");
+  await app.pressButton("Back");
+
+  await app.pressButton("Save");
+
+  const toastBox = await app.page.getByRole("alert").boundingBox();
+  const saveButtonBox = await app.getControl("button", "Save").boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(saveButtonBox.y);
+});
+
+test("Month picker for the first EMI", async ({ app }) => {
+  await openCalculator(app, "Home loan");
+
+  await app.pressButton(/^First EMI, /);
+
+  await expect(app.getControl("radio", "Jan")).toBeChecked();
+  await app.inspectScreen("loans-month-sheet");
 });

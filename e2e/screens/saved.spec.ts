@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { openCalculator } from "./screen-setup";
 import { test } from "../support/fixtures";
 
 const LONG_NAME = "Wedding and higher education certificate";
@@ -16,6 +17,13 @@ async function swipeLeft(app, rowName, distance) {
   await app.page.mouse.down();
   await app.page.mouse.move(x + width / 2 - distance, y + height / 2, { steps: 6 });
   await app.page.mouse.up();
+}
+
+/** Runs in the page, where AsyncStorage writes to localStorage. */
+function failStorageWrites() {
+  Storage.prototype.setItem = (key) => {
+    throw new Error(`Injected failure for key="${key}"`);
+  };
 }
 
 test("Saved with no accounts", async ({ app }) => {
@@ -81,4 +89,33 @@ test("a plan with the longest name and the largest deposit", async ({ app }) => 
   await app.openTab("Saved");
   await expect(app.getText(LONG_NAME)).toBeVisible();
   await app.inspectScreen("saved-largest");
+});
+
+test("a failed save of a new account", async ({ app, page }) => {
+  await openCalculator(app, "NSC");
+  await app.pressButton("Calculate");
+  await page.evaluate(failStorageWrites);
+
+  await app.saveAsAccount("Post office NSC");
+
+  await expect(app.getText(/^Couldn’t save/).last()).toBeVisible();
+  await app.inspectScreen("saved-failed-save-sheet");
+});
+
+test("edits and a failed save of a tax account with the longest name", async ({ app, page }) => {
+  await openCalculator(app, "Income tax");
+  await app.replaceText("Apr 2026", "150000");
+  await app.pressButton("Calculate");
+  await app.saveAsAccount("Venkatasubramanian’s salary and pensions");
+  await app.pressButton("Back");
+  await app.replaceText("Apr 2026", "160000");
+  await app.inspectScreen("saved-long-name-form");
+  await app.pressButton("Calculate");
+  await app.inspectScreen("saved-long-name-result");
+  await page.evaluate(failStorageWrites);
+
+  await app.pressButton(/^Save/);
+
+  await expect(app.getText(/^Couldn’t save/)).toBeVisible();
+  await app.inspectScreen("saved-failed-save");
 });

@@ -23,7 +23,7 @@ it.each([
 });
 
 it.each([
-  ["2027-03-14", "FD matures 14 Mar"],
+  ["2027-03-14", "FD matures 14\u00A0Mar"],
   [TODAY, "FD matures today"],
 ])("summarizes a maturity on %s", (date, expectedText) => {
   expect(formatEventSummary({ account: { type: "FD" }, kind: "END", date }, TODAY)).toBe(

@@ -4,6 +4,7 @@ import type { AccountEvent } from "@/domain/household/account-events";
 import type { HoldingEvent } from "@/domain/household/timeline";
 import { CALCULATORS } from "@/shared/catalogue/calculators";
 import { formatDayAndMonth, formatDuration } from "@/shared/format/dates";
+import { preventLineBreaks } from "@/shared/format/line-breaks";
 import { formatCount } from "@/shared/format/numbers";
 
 import { ACCOUNT_LABELS } from "./account-labels";
@@ -31,7 +32,7 @@ export function formatEventSummary(
   { account: { type }, kind, date }: HoldingEvent,
   today: IsoDate,
 ): string {
-  const dateText = date === today ? "today" : formatDayAndMonth(date);
+  const dateText = date === today ? "today" : preventLineBreaks(formatDayAndMonth(date));
   return `${CALCULATORS[type].shortName} ${getEventLabel(type, kind)} ${dateText}`;
 }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import type { Account } from "@/domain/accounts/account";
 import type { Calculation } from "@/domain/accounts/calculation";
 import { Button } from "@/shared/components/button";
+import { useLayout } from "@/shared/theme/use-layout";
 
 import type { CalculationDescription } from "../calculation-description";
 import { CreateAccountButton } from "./create-account-button";
@@ -42,10 +43,11 @@ interface ResultActionsProps {
 /** Share and Save, for the footer of a result. */
 export function ResultActions({ calculation, description }: ResultActionsProps): ReactElement {
   const account = useRouteAccount();
+  const { isLargeText } = useLayout();
   if (!calculation || !description) {
     return (
       <>
-        <Button {...SHARE_BUTTON_PROPS} isDisabled onPress={ignorePress} />
+        <Button {...SHARE_BUTTON_PROPS} isDisabled fillsRow={isLargeText} onPress={ignorePress} />
         <Button
           label={account ? "Save changes" : "Save as account"}
           isDisabled

@@ -10,6 +10,7 @@ import { ListRow } from "@/shared/components/list-row";
 import { Sheet } from "@/shared/components/sheet";
 import { showErrorToast } from "@/shared/components/toast-store";
 import { useExclusiveAction } from "@/shared/components/use-exclusive-action";
+import { useLayout } from "@/shared/theme/use-layout";
 
 import type { CalculationDescription } from "../calculation-description";
 import { buildScheduleFile, buildSummaryFile } from "../shared-files";
@@ -27,6 +28,7 @@ export function ShareButton({
 }): ReactElement {
   const { sharer } = useServices();
   const today = useToday();
+  const { isLargeText } = useLayout();
   const [isChoosingFormat, setIsChoosingFormat] = useState(false);
   const { title, buildScheduleCsv } = description;
 
@@ -49,6 +51,7 @@ export function ShareButton({
     <>
       <Button
         {...SHARE_BUTTON_PROPS}
+        fillsRow={isLargeText}
         onPress={buildScheduleCsv ? () => setIsChoosingFormat(true) : shareSummary}
       />
       {isChoosingFormat && buildScheduleCsv && (

@@ -20,6 +20,7 @@ export function UnreadableRecordsNotice(): ReactElement | null {
       icon="alert-outline"
       title={`${formatCount(unreadableCount, "saved item")} couldn’t be read`}
       action={{ label: "Dismiss", onPress: dismissNotice }}
+      actionIcon="close"
     >
       Nothing was deleted or changed, and everything else is here.
     </Notice>

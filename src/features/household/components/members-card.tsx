@@ -71,7 +71,7 @@ function MemberRow({ profile, totals, familySavings }: MemberRowProps): ReactEle
               {debtText}
             </Text>
             <Text variant="caption" color="$textMuted" flexShrink={1}>
-              {outflowText}
+              Pays {outflowText}
             </Text>
           </SpreadRow>
         </Column>

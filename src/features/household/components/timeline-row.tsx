@@ -11,8 +11,8 @@ import { CARD_PADDING } from "@/shared/theme/metrics";
 import type { Tone } from "@/shared/theme/tones";
 import { useLayout } from "@/shared/theme/use-layout";
 
-/** An amount that leaves the title less than this wraps below it. */
-const MIN_TITLE_WIDTH = 110;
+/** An amount that leaves the title less than this fraction of the card wraps below it. */
+const MIN_TITLE_WIDTH_FRACTION = 0.43;
 
 interface TimelineRowProps {
   readonly date: IsoDate;
@@ -32,13 +32,14 @@ export function TimelineRow({
   onPress,
 }: TimelineRowProps): ReactElement {
   const { cardContentWidth, fontScale, isLargeText } = useLayout();
+  const minTitleWidth = MIN_TITLE_WIDTH_FRACTION * cardContentWidth * fontScale;
   const labelParts = [title, subtitle, formatDate(date), amountText];
   return (
     <Touchable aria-label={labelParts.filter(Boolean).join(", ")} onPress={onPress}>
       <Row gap="$3" paddingHorizontal={CARD_PADDING} paddingVertical={10}>
         {!isLargeText && <DateTile date={date} tone={tone} />}
-        <SpreadRow flex={1} columnGap="$2" rowGap={0}>
-          <Column flexGrow={1} flexShrink={1} width={MIN_TITLE_WIDTH * fontScale}>
+        <SpreadRow flex={1} justifyContent="flex-end" columnGap="$2" rowGap={0}>
+          <Column flexGrow={1} flexShrink={1} width={minTitleWidth}>
             <Text weight="semibold">{title}</Text>
             <Text variant="small" color="$textMuted">
               {isLargeText ? `${formatDayAndMonth(date)} · ${subtitle}` : subtitle}

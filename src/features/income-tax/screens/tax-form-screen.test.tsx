@@ -133,17 +133,17 @@ describe("with salary TDS saved through September", () => {
 
     await replaceText(user, "TDS on salary", "30000");
 
-    expect(screen.getByLabelText("Up to the payslip of, Dec 2026")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Latest payslip, Dec 2026")).toBeOnTheScreen();
   });
 
   it("keeps a month selected before the amount is edited", async () => {
     const user = await renderTaxPaid();
-    await pressButton(user, "Up to the payslip of, Sep 2026");
-    await selectOption(user, "Nov");
+    await pressButton(user, "Latest payslip, Sep 2026");
+    await selectOption(user, "Nov 2026");
 
     await replaceText(user, "TDS on salary", "30000");
 
-    expect(screen.getByLabelText("Up to the payslip of, Nov 2026")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Latest payslip, Nov 2026")).toBeOnTheScreen();
   });
 });
 
@@ -166,8 +166,8 @@ describe("with salary TDS typed in the last week of a month", () => {
 
   it("calculates with the selected month", async () => {
     const user = await submitTds();
-    await pressButton(user, "Up to the payslip of, Choose");
-    await selectOption(user, "Dec");
+    await pressButton(user, "Latest payslip, Choose");
+    await selectOption(user, "Dec 2026");
 
     await pressButton(user, "Calculate");
 

@@ -20,7 +20,9 @@ export function PaginationLinks({
   pagination: { rowLimit, nextRowLimit, isExpanded, showNextPage, showFirstPage },
 }: PaginationLinksProps): ReactElement {
   const expandLabel =
-    nextRowLimit >= rowCount ? `Show all ${rowCount}` : `Show more of ${rowCount}`;
+    nextRowLimit >= rowCount
+      ? `Show all ${rowCount}`
+      : `Show ${nextRowLimit - rowLimit} more of ${rowCount}`;
   return (
     <SpreadRow rowGap="$6">
       {rowLimit < rowCount && (

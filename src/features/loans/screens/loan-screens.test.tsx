@@ -86,7 +86,7 @@ describe("the rows of the form", () => {
   it("expands a long list by 40 rows", async () => {
     const user = await renderLoanAtRowLimit();
 
-    await pressButton(user, "Show more of 500 prepayments");
+    await pressButton(user, "Show 40 more of 500 prepayments");
 
     expect(screen.getAllByText(/^Month \d/)).toHaveLength(45);
   });

@@ -30,7 +30,7 @@ export function DeleteProfileSheet({ profile, onClose }: DeleteProfileSheetProps
       message={
         accountCount === 0
           ? "This profile has no saved accounts."
-          : `Its ${formatCount(accountCount, "saved account")} will be deleted too. This can’t be undone.`
+          : `This profile’s ${formatCount(accountCount, "saved account")} will be deleted too. This can’t be undone.`
       }
       confirmLabel="Delete profile"
       isBusy={deletion.isRunning}

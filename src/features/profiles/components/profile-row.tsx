@@ -4,11 +4,10 @@ import { useProfileAccounts } from "@/core/stores/account-store";
 import type { Profile } from "@/domain/accounts/profile";
 import { ListRow } from "@/shared/components/list-row";
 import { AGE_BAND_LABELS } from "@/shared/format/age-band";
+import { preventLineBreaks } from "@/shared/format/line-breaks";
 import { formatCount } from "@/shared/format/numbers";
 
 import { ProfileAvatar } from "./profile-avatar";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 interface ProfileRowProps {
   readonly profile: Profile;
@@ -22,7 +21,7 @@ export function ProfileRow({ profile, trailing, onPress }: ProfileRowProps): Rea
   return (
     <ListRow
       title={profile.name}
-      subtitle={`${AGE_BAND_LABELS[profile.ageBand]} · ${accountsText.replace(" ", NO_BREAK_SPACE)}`}
+      subtitle={`${AGE_BAND_LABELS[profile.ageBand]} · ${preventLineBreaks(accountsText)}`}
       leading={<ProfileAvatar profile={profile} />}
       trailing={trailing}
       onPress={onPress}

@@ -71,7 +71,9 @@ describe("with a second profile", () => {
 
     await pressButton(user, "Delete Spouse");
 
-    expect(screen.getByText(/^Its 2 saved accounts will be deleted too/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^This profile’s 2 saved accounts will be deleted too/),
+    ).toBeOnTheScreen();
   });
 
   it("deletes its accounts and no others", async () => {

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from "react";
 
 import type { YearMonth } from "@/domain/calendar/dates";
 import { listFinancialYearMonths } from "@/domain/calendar/financial-year";
+import { Sheet } from "@/shared/components/sheet";
 import { formatMonth } from "@/shared/format/dates";
 import type { FieldProps } from "@/shared/forms/field-row";
-import { MonthSheet } from "@/shared/forms/month-sheet";
+import { MonthGrid } from "@/shared/forms/month-grid";
 import { PickerRow } from "@/shared/forms/picker-row";
 import { useField } from "@/shared/forms/use-field";
 
@@ -13,7 +14,7 @@ import { useSelectedRules } from "../../hooks/use-selected-rules";
 interface MonthOffsetFieldProps extends FieldProps {
   /** Shown while the form value is null. */
   readonly defaultOffset?: number;
-  /** Shows a prompt in the closed field instead of `defaultOffset`. */
+  /** Shows a prompt and no selected month instead of `defaultOffset`. */
   readonly requiresSelection?: boolean;
 }
 
@@ -27,8 +28,9 @@ export function MonthOffsetField({
 }: MonthOffsetFieldProps): ReactElement {
   const { value, error, setValue } = useField<number | null>(name, label);
   const [isOpen, setIsOpen] = useState(false);
-  const months = listFinancialYearMonths(useSelectedRules().fy);
-  const selectedMonth = months[value ?? defaultOffset];
+  const { fy } = useSelectedRules();
+  const months = listFinancialYearMonths(fy);
+  const selectedMonth = requiresSelection && value === null ? null : months[value ?? defaultOffset];
 
   function selectMonth(month: YearMonth): void {
     setIsOpen(false);
@@ -40,19 +42,20 @@ export function MonthOffsetField({
       <PickerRow
         label={label}
         hint={hint}
-        valueText={requiresSelection && value === null ? "Choose" : formatMonth(selectedMonth)}
+        valueText={selectedMonth === null ? "Choose" : formatMonth(selectedMonth)}
         error={error}
         onOpen={() => setIsOpen(true)}
       />
       {isOpen && (
-        <MonthSheet
-          title={label}
-          value={selectedMonth}
-          minimumMonth={months[0]}
-          maximumMonth={months[months.length - 1]}
-          onSelect={selectMonth}
-          onCancel={() => setIsOpen(false)}
-        />
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <MonthGrid
+            label={`Months of FY ${fy}`}
+            months={months}
+            value={selectedMonth}
+            formatLabel={formatMonth}
+            onSelect={selectMonth}
+          />
+        </Sheet>
       )}
     </>
   );

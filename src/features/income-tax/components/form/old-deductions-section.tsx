@@ -22,9 +22,9 @@ import { HraPeriodList } from "../hra/hra-period-list";
 const FIELD_NAMES = ["oldDeductions", "hraPeriods"];
 
 const PARENT_OPTIONS = [
-  { value: "NONE", label: "No" },
-  { value: "BELOW_60", label: "Yes, under 60" },
-  { value: "SENIOR", label: "Yes, 60+" },
+  { value: "NONE", label: "None" },
+  { value: "BELOW_60", label: "Below 60" },
+  { value: "SENIOR", label: "60 or over" },
 ];
 
 /** The exemption of the form's HRA periods, or `null` while they are invalid. */
@@ -65,11 +65,7 @@ function HealthFields(): ReactElement {
       {!isSeniorCitizen({ ageBand }) && (
         <ToggleField name="isSpouseSenior" label="Insured spouse is 60+" />
       )}
-      <ChoiceField
-        name="insuredParents"
-        label="Do you insure your parents?"
-        options={PARENT_OPTIONS}
-      />
+      <ChoiceField name="insuredParents" label="Parents you insure" options={PARENT_OPTIONS} />
       {insuredParents !== "NONE" && (
         <DeductionField
           deductionKey="d80DParents"

@@ -128,7 +128,7 @@ export function OtherIncomeSection(): ReactElement {
     >
       <InterestFields />
       <EquityFields />
-      <FieldGroup title="The rest">
+      <FieldGroup title="Everything else">
         <NumberField
           name="otherIncome"
           label={INCOME_LABELS.otherIncome}

@@ -47,7 +47,7 @@ function YearlySalaryField(): ReactElement {
       <NumberField
         name="yearlySalary"
         label="Yearly salary"
-        hint="Or pension, before tax"
+        hint="Pay or pension, before tax"
         unit="rupees"
       />
       {hasMonthlyDetail(monthTexts) && (

@@ -65,7 +65,8 @@ function SalaryTdsFields(): ReactElement {
       />
       <MonthOffsetField
         name="taxPaid.tdsMonthOffset"
-        label="Up to the payslip of"
+        label="Latest payslip"
+        hint="Included in this TDS"
         defaultOffset={getDefaultTdsMonthOffset(fy, today)}
         requiresSelection={isTdsMonthAmbiguous(fy, today)}
       />

@@ -92,7 +92,7 @@ export function BalanceCard({ input, plan: { balance } }: TaxResultProps): React
         <ValueRow
           label="Went towards interest"
           note="On late advance tax"
-          value={formatRupees(interestPaid)}
+          value={`+${formatRupees(interestPaid)}`}
         />
       )}
       <Divider />

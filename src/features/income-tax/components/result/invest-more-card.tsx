@@ -102,8 +102,8 @@ export function InvestMoreCard({ input, plan }: TaxResultProps): ReactElement {
       <ValueRow label="Old regime tax saved if filled" value={formatRupees(oldRegimeSaving)} />
       {breakEvenDeduction !== null && (
         <ValueRow
-          label="For the old regime to win"
-          note="Further deductions needed"
+          label="Extra deductions needed"
+          note="For the old regime to cost less"
           value={formatRupees(breakEvenDeduction)}
         />
       )}

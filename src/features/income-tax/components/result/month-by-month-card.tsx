@@ -56,11 +56,12 @@ export function MonthByMonthCard({
           summary={`Tax builds up evenly from April to ${formatRupees(yearlyTax)} in March`}
         />
       )}
-      <Footnote>
-        Tax to date is {formatRupees(lastEnteredMonth.taxToDate)} by{" "}
-        {formatMonthName(lastEnteredMonth.month)}. That is what has built up, not what you have
-        paid.
-      </Footnote>
+      {hasTax && (
+        <Footnote>
+          {formatRupees(lastEnteredMonth.taxToDate)} of the year’s tax builds up by{" "}
+          {formatMonthName(lastEnteredMonth.month)}, whether or not you have paid it.
+        </Footnote>
+      )}
       <Table
         columns={COLUMNS}
         rows={months.map(buildRow)}
