@@ -86,7 +86,7 @@ test("PPF from a passbook balance", async ({ app }) => {
   await app.selectDate("Start date", "2018-06-12");
   await app.pressButton("Calculate");
 
-  await expect(app.getText("Matures 31 Mar 2039")).toBeVisible();
+  await expect(app.getText("Maturity 31 Mar 2039")).toBeVisible();
   await app.inspectScreen("deposits-ppf-passbook-result");
 });
 

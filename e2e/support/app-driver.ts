@@ -1,3 +1,5 @@
+import { rmSync } from "node:fs";
+
 import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
@@ -87,6 +89,7 @@ export class AppDriver {
   /** The viewport as `<name>.png`, and a screen that scrolls also as `<name>.full.png`. */
   async saveScreenshots(name) {
     const pathPrefix = `${this.screenshotDirectory}/${name}`;
+    rmSync(`${pathPrefix}.full.png`, { force: true });
     await this.page.screenshot({ path: `${pathPrefix}.png` });
     const overflow = await this.page.evaluate(measureOverflow);
     if (overflow > 0) {

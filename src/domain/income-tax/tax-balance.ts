@@ -18,6 +18,7 @@ export interface TaxBalance {
   readonly totalPaid: number;
   /** The part of `totalPaid` above `totalTax` that covers 234B and 234C interest. */
   readonly interestPaid: number;
+  readonly interestDue: number;
   /** Excludes interest. */
   readonly amountToPay: number;
   readonly refund: number;
@@ -62,6 +63,7 @@ export function calculateTaxBalance(
     advanceTaxPaid,
     totalPaid,
     interestPaid: 0,
+    interestDue: 0,
     amountToPay: roundToTenRupees(unpaidTax),
     refund: roundToTenRupees(Math.max(0, totalPaid - totalTax)),
     expectedTds,
@@ -73,5 +75,10 @@ export function calculateTaxBalance(
 export function deductInterestFromRefund(balance: TaxBalance, interest: number): TaxBalance {
   const excessPaid = Math.max(0, balance.totalPaid - balance.totalTax);
   const interestPaid = Math.min(excessPaid, interest);
-  return { ...balance, interestPaid, refund: roundToTenRupees(excessPaid - interestPaid) };
+  return {
+    ...balance,
+    interestPaid,
+    interestDue: roundToTenRupees(interest - interestPaid),
+    refund: roundToTenRupees(excessPaid - interestPaid),
+  };
 }

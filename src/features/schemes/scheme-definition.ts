@@ -26,7 +26,7 @@ export interface SchemeDescription {
   readonly subtitle: string;
   /** Above the headline figure, which comes from `summarizeScheme`: "Value in 15 years". */
   readonly headlineLabel: string;
-  /** The end of the term, as a badge: "Matures" and "9 Jan 2032". */
+  /** The end of the term, as a badge: "Maturity" and "9 Jan 2032". */
   readonly end: Figure;
   /** Two or three figures below the headline, starting with what was paid in and earned. */
   readonly stats: readonly Figure[];

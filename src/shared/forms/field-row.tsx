@@ -1,5 +1,5 @@
 import { styled, type ViewProps } from "@tamagui/core";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 
 import { Column, Row, SpreadRow } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
@@ -45,7 +45,7 @@ interface FieldLabelProps extends Omit<FieldProps, "name"> {
   readonly error?: string;
 }
 
-export function FieldLabel({
+export const FieldLabel = memo(function FieldLabel({
   label,
   hint,
   valueInWords,
@@ -68,7 +68,7 @@ export function FieldLabel({
       )}
     </Column>
   );
-}
+});
 
 /** A label with its control at the right, or below it when both do not fit. */
 export function FieldRow({

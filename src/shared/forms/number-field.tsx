@@ -77,6 +77,14 @@ function measureBox({ unit, text, placeholder = "" }: NumberInputProps, fontScal
   return Math.max(MIN_FIELD_BOX_WIDTH * fontScale, textWidth + BOX_INSET);
 }
 
+const UnitText = memo(function UnitText({ text }: { readonly text: string }): ReactElement {
+  return (
+    <Text color="$textMuted" aria-hidden>
+      {text}
+    </Text>
+  );
+});
+
 // Memoized because any change to the errors re-renders every field of the form.
 const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactElement {
   const { label, hint, unit, slider, placeholder, autoFocus, text, error, onFocus, onChangeText } =
@@ -115,11 +123,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
           }}
         >
           <FieldBox status={getBoxStatus(props, isFocused)}>
-            {prefix && (
-              <Text color="$textMuted" aria-hidden>
-                {prefix}
-              </Text>
-            )}
+            {prefix && <UnitText text={prefix} />}
             <Input
               ref={inputRef}
               aria-label={label}
@@ -143,11 +147,7 @@ const NumberInput = memo(function NumberInput(props: NumberInputProps): ReactEle
               }}
               {...returnKeyProps}
             />
-            {suffix && (
-              <Text color="$textMuted" aria-hidden>
-                {suffix}
-              </Text>
-            )}
+            {suffix && <UnitText text={suffix} />}
           </FieldBox>
         </Pressable>
       </FieldRow>

@@ -5,6 +5,7 @@ import { useReminderStore } from "@/core/stores/reminder-store";
 import { useSettingsStore } from "@/core/stores/settings-store";
 import type { Deadline } from "@/domain/income-tax/deadlines";
 import { ChipGroup } from "@/shared/components/chip-group";
+import { Deferred } from "@/shared/components/deferred";
 import { TabScreen } from "@/shared/components/tab-screen";
 import { Text } from "@/shared/components/text";
 import { useTaxYearOptions } from "@/shared/forms/use-tax-year-options";
@@ -49,12 +50,14 @@ export function DeadlinesScreen(): ReactElement {
         deadlines={upcomingDeadlines}
         selectedYear={selectedYear}
       />
-      <AdvanceTaxSection fy={selectedYear} />
-      <SalaryReminderSection />
-      <DeadlineSection title="Past" deadlines={pastDeadlines} selectedYear={selectedYear} />
-      <Text variant="caption" color="$textMuted" textAlign="center" padding="$2">
-        For residents without business income. The government sometimes extends a date.
-      </Text>
+      <Deferred>
+        <AdvanceTaxSection fy={selectedYear} />
+        <SalaryReminderSection />
+        <DeadlineSection title="Past" deadlines={pastDeadlines} selectedYear={selectedYear} />
+        <Text variant="caption" color="$textMuted" textAlign="center" padding="$2">
+          For residents without business income. The government sometimes extends a date.
+        </Text>
+      </Deferred>
     </TabScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useStackNavigation } from "@/core/navigation/routes";
 import type { Holding } from "@/domain/household/holdings";
 import { Card } from "@/shared/components/card";
+import { Deferred } from "@/shared/components/deferred";
 import { EmptyState } from "@/shared/components/empty-state";
 import { Notice } from "@/shared/components/notice";
 
@@ -38,7 +39,9 @@ export function HouseholdOverview({
       {holdings ? (
         <>
           <MembersCard holdings={holdings} />
-          <KindsCard holdings={holdings} />
+          <Deferred>
+            <KindsCard holdings={holdings} />
+          </Deferred>
         </>
       ) : (
         <Notice icon="timer-sand">Adding up your family’s accounts…</Notice>

@@ -50,6 +50,14 @@ it("shows the part of an excess payment that covers interest", async () => {
   expect(screen.queryByText("Refund due")).not.toBeOnTheScreen();
 });
 
+it("shows the interest that an excess payment leaves unpaid", async () => {
+  const advanceTax = [{ date: "2026-01-05", amount: 126_000 }];
+  await renderResult({ yearlySalary: 75_000, otherIncome: 1_600_000, taxPaid: { advanceTax } });
+
+  expect(screen.getByText("Interest still due")).toBeOnTheScreen();
+  expect(screen.getByText("₹3,850")).toBeOnTheScreen();
+});
+
 it("expects the rest from the employer when TDS is on course", async () => {
   await renderResult({ yearlySalary: 1_800_000, taxPaid: buildTaxPaid(102_000) });
 

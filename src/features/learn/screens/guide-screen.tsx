@@ -5,6 +5,7 @@ import { useToday } from "@/core/services/use-today";
 import { usePresetRates } from "@/core/stores/rate-store";
 import { CALCULATORS } from "@/shared/catalogue/calculators";
 import { Card } from "@/shared/components/card";
+import { Deferred } from "@/shared/components/deferred";
 import { Disclaimer } from "@/shared/components/disclaimer";
 import { Screen } from "@/shared/components/screen";
 
@@ -30,15 +31,17 @@ export function GuideScreen({ route }: StackScreenProps<"Guide">): ReactElement 
       <GuideIntroduction type={type} guide={guide} />
       <GuideVideo type={type} />
       <MethodCard steps={guide.steps} formula={guide.formula} />
-      {guide.rateTables?.map(({ title, rows }) => (
-        <Card key={title} title={title}>
-          <ValueRows rows={rows} />
-        </Card>
-      ))}
-      <ExampleCard {...guide.example} />
-      <LimitsCard limits={guide.limits} />
-      <TaxNotesCard taxNotes={guide.taxNotes} />
-      <Disclaimer />
+      <Deferred>
+        {guide.rateTables?.map(({ title, rows }) => (
+          <Card key={title} title={title}>
+            <ValueRows rows={rows} />
+          </Card>
+        ))}
+        <ExampleCard {...guide.example} />
+        <LimitsCard limits={guide.limits} />
+        <TaxNotesCard taxNotes={guide.taxNotes} />
+        <Disclaimer />
+      </Deferred>
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function describeDeposit(
     term,
     inputs = [],
     headlineLabel = "Maturity amount",
-    endLabel = "Matures",
+    endLabel = "Maturity",
   }: DepositWording,
 ): SchemeDescription {
   return {

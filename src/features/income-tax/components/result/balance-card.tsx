@@ -108,6 +108,14 @@ export function BalanceCard({ input, plan: { balance } }: TaxResultProps): React
           amountToPayAfterTds={balance.amountToPayAfterTds}
         />
       )}
+      {balance.interestDue > 0 && (
+        <ValueRow
+          label="Interest still due"
+          note="On late advance tax, rounded to ₹10"
+          value={formatRupees(balance.interestDue)}
+          valueColor="warning"
+        />
+      )}
     </Card>
   );
 }

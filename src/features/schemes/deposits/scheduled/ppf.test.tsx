@@ -51,7 +51,7 @@ it("runs to the legal maturity from a start date in an earlier financial year", 
 
   await pressButton(user, "Calculate");
 
-  expect(screen.getByText("Matures 31 Mar 2036")).toBeOnTheScreen();
+  expect(screen.getByText("Maturity 31 Mar 2036")).toBeOnTheScreen();
 });
 
 it("makes the first deposit on a past start date of this financial year", async () => {
@@ -77,7 +77,7 @@ it("omits the past-years warning for a start date in this financial year", async
 
   await pressButton(user, "Calculate");
 
-  expect(screen.getByText("Matures 31 Mar 2042")).toBeOnTheScreen();
+  expect(screen.getByText("Maturity 31 Mar 2042")).toBeOnTheScreen();
   expect(screen.queryByText(/^Past years/)).not.toBeOnTheScreen();
 });
 

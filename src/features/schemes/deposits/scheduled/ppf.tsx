@@ -66,7 +66,7 @@ function describePpf(input: PpfInput, result: PpfResult): SchemeDescription {
     ...description,
     headlineLabel: `After ${input.tenureYears} years`,
     end: { ...description.end, label: "As of" },
-    sharedFigures: [{ label: "Matures", value: formatDate(result.legalMaturityDate) }],
+    sharedFigures: [{ label: "Maturity", value: formatDate(result.legalMaturityDate) }],
   };
 }
 
