@@ -33,7 +33,7 @@ test("SIP with a goal and a step-up", async ({ app }) => {
 
   await app.pressButton("Calculate");
 
-  await expect(app.getText(/reaches your goal of ₹1 crore by Jan 2042/)).toBeVisible();
+  await expect(app.getText(/reaches your goal of ₹1\scrore by Jan\s2042/)).toBeVisible();
   await app.inspectScreen("funds-sip-goal-result");
 });
 
