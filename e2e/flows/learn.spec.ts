@@ -31,7 +31,10 @@ test("acceptance 11: offline, Learn shows its notice and a calculator still work
 
 test("a guide offers its video again when the connection returns", async ({ app, context }) => {
   await openLearnOffline(app);
+  // The notice moves the rows down, so a click sent before it appears can miss.
+  await expect(app.getText("Videos need internet")).toBeVisible();
   await app.pressButton(/^PPF/);
+  await expect(app.getControl("button", "Open the calculator")).toBeVisible();
   await expect(app.getText("Videos need internet")).toBeVisible();
 
   await context.setOffline(false);
